@@ -1,0 +1,73 @@
+import { once } from 'node:events';
+import type { Socket } from 'node:net';
+import { createServer, type TLSSocket } from 'node:tls';
+import { Aedes } from 'aedes';
+import { isAccessAllowed } from './brokerAcl.js';
+import type { DevCertificates } from './certificates.js';
+import { LOOPBACK_ADDRESS, listenOnLoopback } from './listen.js';
+
+export interface Broker {
+  port: number;
+  url: string;
+  /** Cuts every connection and keeps the sessions, like a network failure. */
+  dropConnections(): void;
+  /** Sessions and retained messages are in memory, so they are lost. */
+  close(): Promise<void>;
+}
+
+function createAedes(): Promise<Aedes> {
+  return Aedes.createBroker({
+    // Like Mosquitto's use_username_as_clientid: a client cannot take over another's session.
+    preConnect(client, packet, callback) {
+      packet.clientId = String((client.conn as TLSSocket).getPeerCertificate().subject.CN);
+      callback(null, true);
+    },
+    authorizePublish(client, packet, callback) {
+      const isAllowed = client !== null && isAccessAllowed(client.id, 'write', packet.topic);
+      // Aedes routes the packets of one TCP chunk concurrently and discards any that a later one
+      // overtakes. One event loop callback per packet preserves their order.
+      setImmediate(callback, isAllowed ? null : new Error(`Publish on ${packet.topic} is denied`));
+    },
+    authorizeForward: (client, packet) =>
+      isAccessAllowed(client.id, 'read', packet.topic) ? packet : null,
+  });
+}
+
+/** Starts an MQTT broker with mutual TLS on loopback; a `port` of 0 takes any free one. */
+export async function startBroker(options: {
+  port: number;
+  certificates: DevCertificates;
+}): Promise<Broker> {
+  const { authority, broker } = options.certificates;
+  const aedes = await createAedes();
+  const server = createServer(
+    {
+      ca: authority.certificatePem,
+      cert: broker.certificatePem,
+      key: broker.privateKeyPem,
+      requestCert: true,
+      noDelay: true,
+    },
+    (socket) => aedes.handle(socket),
+  );
+
+  const sockets = new Set<Socket>();
+  server.on('connection', (socket: Socket) => {
+    sockets.add(socket);
+    socket.on('close', () => sockets.delete(socket));
+  });
+  const dropConnections = (): void => sockets.forEach((socket) => socket.destroy());
+
+  const port = await listenOnLoopback(server, options.port);
+  return {
+    port,
+    url: `mqtts://${LOOPBACK_ADDRESS}:${port}`,
+    dropConnections,
+    async close(): Promise<void> {
+      const closed = once(server.close(), 'close');
+      dropConnections();
+      await new Promise<void>((resolve) => aedes.close(resolve));
+      await closed;
+    },
+  };
+}
