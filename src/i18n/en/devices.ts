@@ -1,0 +1,3 @@
+export const devices = {};
+
+export const deviceProblems = {};

@@ -1,0 +1,3 @@
+export const routines = {};
+
+export const routineProblems = {};

@@ -1,0 +1,1 @@
+export const sites = { switchSite: '{{name}}, switch site' };

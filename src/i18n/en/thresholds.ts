@@ -1,0 +1,3 @@
+export const thresholds = {};
+
+export const thresholdProblems = {};

@@ -1,0 +1,3 @@
+export const zones = {};
+
+export const zoneProblems = {};

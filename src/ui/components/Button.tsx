@@ -1,0 +1,81 @@
+import AwesomeButton from '@rcaferati/react-native-awesome-button';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ColorName } from '../theme/colors';
+import { useTheme } from '../theme/theme';
+import { EDGE_HEIGHT, MAX_FONT_SCALE, radius, spacing, typography } from '../theme/tokens';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+const FACE_HEIGHT = 50;
+const MAX_LINE_COUNT = 2;
+
+const palettes = {
+  primary: { face: 'outputOn', edge: 'outputOnEdge', content: 'textOnOutput' },
+  secondary: { face: 'tile', edge: 'tileEdge', content: 'text' },
+  stop: { face: 'stop', edge: 'stopEdge', content: 'textOnStop' },
+} as const satisfies Record<string, Record<string, ColorName>>;
+const disabledPalette = { face: 'tile', edge: 'border', content: 'textSecondary' } as const;
+
+export type ButtonVariant = keyof typeof palettes;
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: ButtonVariant;
+  icon?: IconName;
+  isBusy?: boolean;
+  isDisabled?: boolean;
+  /** Replaces `label` for screen readers, where several buttons share one label. */
+  accessibleLabel?: string;
+}
+
+/** The raised button. It fills its parent's width; `ButtonRow` puts several side by side. */
+export function Button(props: ButtonProps): ReactNode {
+  const { label, onPress, variant = 'primary', icon, isBusy = false, isDisabled = false } = props;
+  const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const palette = isDisabled ? disabledPalette : palettes[variant];
+  const textHeight =
+    typography.button.lineHeight * Math.min(fontScale, MAX_FONT_SCALE) * MAX_LINE_COUNT;
+
+  return (
+    <AwesomeButton
+      stretch
+      animateSize={false}
+      faceHeight={Math.max(FACE_HEIGHT, textHeight + spacing.xs)}
+      disabled={isDisabled || isBusy}
+      accessibilityLabel={props.accessibleLabel ?? label}
+      dangerouslySetPressableProps={{ 'aria-busy': isBusy }}
+      onPress={() => onPress()}
+      buttonStyle={{
+        backgroundColor: colors[palette.face],
+        depthColor: colors[palette.edge],
+        shadowColor: 'transparent',
+        borderRadius: radius.tile,
+        raiseAmount: EDGE_HEIGHT,
+        paddingHorizontal: spacing.md,
+        animationDuration: 0,
+      }}
+    >
+      <View style={styles.content}>
+        {isBusy && <ActivityIndicator aria-hidden color={colors[palette.content]} />}
+        {!isBusy && icon && <Icon name={icon} size={20} color={palette.content} />}
+        <Text
+          variant="button"
+          color={palette.content}
+          align="center"
+          numberOfLines={MAX_LINE_COUNT}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+      </View>
+    </AwesomeButton>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, flexShrink: 1 },
+  label: { flexShrink: 1 },
+});

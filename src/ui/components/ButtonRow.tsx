@@ -1,0 +1,17 @@
+import { Children, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../theme/tokens';
+
+/** Lays its children out side by side at equal widths. */
+export function ButtonRow({ children }: PropsWithChildren): ReactNode {
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md },
+  cell: { flex: 1 },
+});

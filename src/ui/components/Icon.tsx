@@ -1,0 +1,18 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import type { ReactNode } from 'react';
+import type { ColorName } from '../theme/colors';
+import { useTheme } from '../theme/theme';
+
+export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Decorative: screen readers skip it, so the meaning must also be in text or a label. */
+export function Icon({ name, size = 22, color = 'text' }: IconProps): ReactNode {
+  const { colors } = useTheme();
+  return <MaterialCommunityIcons name={name} size={size} color={colors[color]} aria-hidden />;
+}

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { ColorName } from '../theme/colors';
+import { createStyles } from '../theme/theme';
+import { Icon, type IconName } from './Icon';
+
+export function IconTile({ name, color }: { name: IconName; color?: ColorName }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.tile}>
+      <Icon name={name} color={color ?? 'accent'} />
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  tile: {
+    width: 40,
+    height: 40,
+    borderRadius: 11,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.tile,
+  },
+}));

@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../theme/tokens';
+import { Text } from './Text';
+
+/** The negative bottom margin draws it closer to the next card in a column with 12 dp gaps. */
+export function SectionLabel({ children }: { children: string }): ReactNode {
+  return (
+    <Text role="heading" variant="captionStrong" color="accent" style={styles.label}>
+      {children}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({ label: { marginHorizontal: spacing.xs, marginBottom: -6 } });

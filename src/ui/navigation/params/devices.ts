@@ -1,0 +1,5 @@
+export type DeviceParamList = {
+  DeviceDetail: { deviceId: string };
+  AddDevice: undefined;
+  Zones: undefined;
+};

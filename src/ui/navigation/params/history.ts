@@ -1,0 +1,4 @@
+export type HistoryParamList = {
+  DeviceHistory: { deviceId: string };
+  NotificationSettings: undefined;
+};

@@ -1,0 +1,5 @@
+export type RoutineParamList = {
+  NewRoutine: undefined;
+  RoutineEditor: { routineId?: string };
+  RoutineRuns: { routineId: string };
+};

@@ -1,0 +1,47 @@
+export const darkColors = {
+  background: '#002b36',
+  surface: '#073642',
+  tile: '#134a58',
+  tileEdge: '#01222b',
+  border: '#1d5563',
+  text: '#fdf6e3',
+  textSecondary: '#a9bcbc',
+  accent: '#f0b92b',
+  outputOn: '#e9b021',
+  outputOnEdge: '#8a6700',
+  textOnOutput: '#1f1800',
+  textSecondaryOnOutput: '#463600',
+  info: '#6fbcf5',
+  ok: '#5fd0c3',
+  warning: '#ffa06b',
+  critical: '#ff9a94',
+  criticalSurface: '#4a2229',
+  stop: '#c9282a',
+  stopEdge: '#7d1415',
+  textOnStop: '#ffffff',
+  switchThumb: '#fffbf0',
+  scrim: 'rgba(0, 16, 21, 0.7)',
+};
+
+export type Colors = typeof darkColors;
+export type ColorName = keyof Colors;
+
+export const lightColors: Colors = {
+  ...darkColors,
+  background: '#f3ecd8',
+  surface: '#fffbf0',
+  tile: '#eee8d5',
+  tileEdge: '#cfc6a9',
+  border: '#ddd5bc',
+  text: '#002b36',
+  textSecondary: '#4a6068',
+  accent: '#7a5c00',
+  outputOn: '#f2bd33',
+  outputOnEdge: '#b58900',
+  info: '#14639e',
+  ok: '#0f6e66',
+  warning: '#a83c0d',
+  critical: '#b3201e',
+  criticalSurface: '#fbe0d9',
+  scrim: 'rgba(0, 43, 54, 0.5)',
+};

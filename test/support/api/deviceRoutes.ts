@@ -1,0 +1,9 @@
+import type { FakeRoutes } from './routes';
+
+export function createDeviceState() {
+  return {};
+}
+
+export function createDeviceRoutes(state): FakeRoutes {
+  return {};
+}
