@@ -1,16 +1,32 @@
 import { once } from 'node:events';
 import type { Socket } from 'node:net';
+import type { Readable } from 'node:stream';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { createServer, type TLSSocket } from 'node:tls';
 import { Aedes } from 'aedes';
+import { SERVER_CLIENT_IDS } from '../src/mqtt/clientIds.js';
 import { isAccessAllowed } from './brokerAcl.js';
 import type { DevCertificates } from './certificates.js';
 import { LOOPBACK_ADDRESS, listenOnLoopback } from './listen.js';
+
+const POLL_INTERVAL_MS = 5;
+const ACKNOWLEDGEMENT_TIMEOUT_MS = 30_000;
+
+/** The session store of an Aedes instance, which its type declarations omit. */
+interface AedesWithPersistence extends Aedes {
+  persistence: { outgoingStream(client: { id: string }): Readable };
+}
 
 export interface Broker {
   port: number;
   url: string;
   /** Cuts every connection and keeps the sessions, like a network failure. */
   dropConnections(): void;
+  /**
+   * Resolves once the server's sessions have acknowledged every QoS 1 message that the broker has
+   * accepted. The server acknowledges after commit, so those messages are then in the database.
+   */
+  waitUntilAcknowledged(): Promise<void>;
   /** Sessions and retained messages are in memory, so they are lost. */
   close(): Promise<void>;
 }
@@ -31,6 +47,26 @@ function createAedes(): Promise<Aedes> {
     authorizeForward: (client, packet) =>
       isAccessAllowed(client.id, 'read', packet.topic) ? packet : null,
   });
+}
+
+async function countUnacknowledgedMessages(aedes: Aedes): Promise<number> {
+  const { persistence } = aedes as AedesWithPersistence;
+  const queues = await Promise.all(
+    Object.values(SERVER_CLIENT_IDS).map((id) => persistence.outgoingStream({ id }).toArray()),
+  );
+  return queues.flat().length;
+}
+
+async function waitUntilAcknowledged(aedes: Aedes): Promise<void> {
+  const deadlineMs = Date.now() + ACKNOWLEDGEMENT_TIMEOUT_MS;
+  while ((await countUnacknowledgedMessages(aedes)) > 0) {
+    if (Date.now() > deadlineMs) {
+      throw new Error(
+        `The server left messages unacknowledged for ${ACKNOWLEDGEMENT_TIMEOUT_MS} ms`,
+      );
+    }
+    await sleep(POLL_INTERVAL_MS);
+  }
 }
 
 /** Starts an MQTT broker with mutual TLS on loopback; a `port` of 0 takes any free one. */
@@ -63,6 +99,7 @@ export async function startBroker(options: {
     port,
     url: `mqtts://${LOOPBACK_ADDRESS}:${port}`,
     dropConnections,
+    waitUntilAcknowledged: () => waitUntilAcknowledged(aedes),
     async close(): Promise<void> {
       const closed = once(server.close(), 'close');
       dropConnections();

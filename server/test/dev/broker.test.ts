@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { createAuthority } from '../../src/certificates/authority.js';
 import { issueClientCertificate } from '../../src/certificates/issuance.js';
 import { getTexts, startBrokerFixture, waitUntil } from '../mqtt/brokerFixture.js';
@@ -54,6 +54,22 @@ describe('startBroker', () => {
 
     await waitUntil(() => received.length > 0);
     expect(onConnect).toHaveBeenCalledTimes(1);
+  });
+
+  it('waits until the server has acknowledged an accepted message', async () => {
+    const fixture = await startBrokerFixture();
+    const { received } = await fixture.openTelemetry();
+    const device = await fixture.connectClient('DEVICE01');
+    await device.publish('telemetry', 'first');
+    const onResolved = vi.fn();
+
+    void fixture.waitUntilAcknowledged().then(onResolved);
+    await device.publish('telemetry', 'second');
+    await waitUntil(() => received.length === 2);
+    expect(onResolved).not.toHaveBeenCalled();
+
+    for (const message of received) message.acknowledge();
+    await waitUntil(() => onResolved.mock.calls.length === 1);
   });
 
   it('refuses a client without a certificate', async () => {

@@ -55,6 +55,7 @@ export async function startBrokerFixture() {
     openTelemetry: () => openServerSession(connectTelemetry),
     openControl: () => openServerSession(connectControl),
     dropConnections: () => broker.dropConnections(),
+    waitUntilAcknowledged: () => broker.waitUntilAcknowledged(),
     async restartWithoutSessions() {
       await broker.close();
       broker = await startBroker({ port: broker.port, certificates });
