@@ -59,14 +59,12 @@ async function countUnacknowledgedMessages(aedes: Aedes): Promise<number> {
 
 async function waitUntilAcknowledged(aedes: Aedes): Promise<void> {
   const deadlineMs = Date.now() + ACKNOWLEDGEMENT_TIMEOUT_MS;
-  while ((await countUnacknowledgedMessages(aedes)) > 0) {
-    if (Date.now() > deadlineMs) {
-      throw new Error(
-        `The server left messages unacknowledged for ${ACKNOWLEDGEMENT_TIMEOUT_MS} ms`,
-      );
-    }
+  do {
+    // Waits before the first count too: Aedes sends a PUBACK just before it queues the message.
     await sleep(POLL_INTERVAL_MS);
-  }
+    if ((await countUnacknowledgedMessages(aedes)) === 0) return;
+  } while (Date.now() < deadlineMs);
+  throw new Error(`The server left messages unacknowledged for ${ACKNOWLEDGEMENT_TIMEOUT_MS} ms`);
 }
 
 /** Starts an MQTT broker with mutual TLS on loopback; a `port` of 0 takes any free one. */
