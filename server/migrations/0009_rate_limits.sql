@@ -1,0 +1,8 @@
+-- Up Migration
+
+-- The layout that rate-limiter-flexible expects. Keys are hashes, never addresses or ids.
+CREATE TABLE rate_limits (
+  key varchar(255) PRIMARY KEY,
+  points integer NOT NULL DEFAULT 0,
+  expire bigint
+);

@@ -1,0 +1,56 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { addDays, addMinutes } from '../clock.js';
+import type { Database } from '../database/database.js';
+import type { UnitSystem } from '../database/schema.generated.js';
+
+const SESSION_IDLE_DAYS = 90;
+/** Limits how often polling writes to the session row. */
+const LAST_USED_RESOLUTION_MIN = 60;
+
+export interface Caller {
+  sessionId: string;
+  userId: string;
+  email: string;
+  displayName: string;
+  units: UnitSystem;
+}
+
+/** Returns the bearer token; only its hash is stored. */
+export async function createSession(
+  database: Database,
+  userId: string,
+  now: Date,
+): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  await database
+    .insertInto('sessions')
+    .values({ userId, tokenHash: hashToken(token), lastUsedAt: now })
+    .execute();
+  return token;
+}
+
+export async function authenticateToken(
+  database: Database,
+  token: string,
+  now: Date,
+): Promise<Caller | undefined> {
+  const session = await database
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(['sessions.id as sessionId', 'userId', 'email', 'displayName', 'units', 'lastUsedAt'])
+    .where('tokenHash', '=', hashToken(token))
+    .where('lastUsedAt', '>', addDays(now, -SESSION_IDLE_DAYS))
+    .executeTakeFirst();
+  if (session && addMinutes(session.lastUsedAt, LAST_USED_RESOLUTION_MIN) <= now) {
+    await database
+      .updateTable('sessions')
+      .set({ lastUsedAt: now })
+      .where('id', '=', session.sessionId)
+      .execute();
+  }
+  return session;
+}
+
+function hashToken(token: string): string {
+  return createHash('sha256').update(token).digest('hex');
+}

@@ -1,0 +1,62 @@
+import type pg from 'pg';
+import { OUTBOX_CHANNEL } from './commands/outbox.js';
+import { createDatabase, createPool } from './database/database.js';
+import type { Dependencies } from './dependencies.js';
+import { startDeviceLink } from './ingest/deviceLink.js';
+import { startJobRunner } from './jobs/jobRunner.js';
+import { startScheduler, type Scheduler } from './jobs/scheduler.js';
+import type { MqttSettings } from './mqtt/connection.js';
+
+/** One connection each for the two ingestion queues, the two publishers and the seven schedules. */
+const DEVICE_POOL_SIZE = 11;
+const QUEUE_POOL_SIZE = 10;
+
+/** The work that only the elected server does. */
+export interface ActiveServer {
+  isBrokerConnected(): boolean;
+  runSchedulerPass(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+export async function startActiveServer(
+  {
+    databaseUrl,
+    mqtt,
+    leaderClient,
+  }: { databaseUrl: string; mqtt: MqttSettings; leaderClient: pg.Client },
+  apiDependencies: Dependencies,
+): Promise<ActiveServer> {
+  // Pools of their own, so that a busy API cannot keep a stop from being published.
+  const devicePool = createPool(databaseUrl, DEVICE_POOL_SIZE, apiDependencies.logger);
+  const queuePool = createPool(databaseUrl, QUEUE_POOL_SIZE, apiDependencies.logger);
+  const dependencies = {
+    ...apiDependencies,
+    pool: devicePool,
+    database: createDatabase(devicePool),
+  };
+
+  await leaderClient.query(`LISTEN ${OUTBOX_CHANNEL}`);
+  const jobRunner = await startJobRunner(queuePool, apiDependencies);
+  let scheduler: Scheduler | null = null;
+  const link = await startDeviceLink(
+    { settings: mqtt, onControlBatch: () => scheduler?.handleControlChange() },
+    dependencies,
+  );
+  leaderClient.on('notification', () => void link.publishOutbox());
+  scheduler = startScheduler(dependencies, link.beginPass);
+  // Monitoring starts now, not at the first pass.
+  link.beginPass();
+  void link.publishOutbox();
+
+  return {
+    isBrokerConnected: () => link.isConnected(),
+    async runSchedulerPass(): Promise<void> {
+      await scheduler.runPass();
+      await link.publishOutbox();
+    },
+    async stop(): Promise<void> {
+      await Promise.allSettled([scheduler.stop(), link.stop(), jobRunner.stop()]);
+      await Promise.all([devicePool.end(), queuePool.end()]);
+    },
+  };
+}

@@ -1,0 +1,1 @@
+export const ROUTINE_PROBLEMS = {} as const;

@@ -1,0 +1,5 @@
+import type { ScheduledTask } from './tasks.js';
+
+export const routineSchedule: ScheduledTask[] = [];
+
+export const runSchedule: ScheduledTask[] = [];

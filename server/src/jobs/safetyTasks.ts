@@ -1,0 +1,3 @@
+import type { ScheduledTask } from './tasks.js';
+
+export const safetySchedule: ScheduledTask[] = [];
