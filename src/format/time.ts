@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import { getServerNow } from '../protocol/serverClock';
 
 /** An ISO 8601 string or epoch milliseconds. */
 export type Instant = string | number;
@@ -60,13 +61,16 @@ export function formatLocalDate(localDate: string): string {
     month: t('time.months', { returnObjects: true })[date.getUTCMonth()],
     year: date.getUTCFullYear(),
   };
-  return t(parts.year === new Date().getFullYear() ? 'time.date' : 'time.dateWithYear', parts);
+  return t(
+    parts.year === new Date(getServerNow()).getUTCFullYear() ? 'time.date' : 'time.dateWithYear',
+    parts,
+  );
 }
 
 /** "Today", "Yesterday", "Tomorrow" or "3 Sep". */
 export function formatDay(at: Instant, timeZone: string): string {
   const localDate = getLocalDate(at, timeZone);
-  const today = getLocalDate(Date.now(), timeZone);
+  const today = getLocalDate(getServerNow(), timeZone);
   if (localDate === today) return t('time.today');
   if (localDate === addDays(today, -1)) return t('time.yesterday');
   if (localDate === addDays(today, 1)) return t('time.tomorrow');
@@ -76,7 +80,7 @@ export function formatDay(at: Instant, timeZone: string): string {
 /** "06:52" for today, otherwise "3 Sep, 06:52". */
 export function formatMoment(at: Instant, timeZone: string): string {
   const { localDate, localTime } = getWallTime(at, timeZone);
-  if (localDate === getLocalDate(Date.now(), timeZone)) return localTime;
+  if (localDate === getLocalDate(getServerNow(), timeZone)) return localTime;
   return t('time.dateAndTime', { date: formatLocalDate(localDate), time: localTime });
 }
 

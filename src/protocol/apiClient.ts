@@ -1,5 +1,6 @@
 import { isAxiosError, isCancel, type AxiosInstance, type AxiosRequestConfig } from 'axios';
 import { ApiError } from './ApiError';
+import { synchronizeClock } from './serverClock';
 import type { BodyOf, HttpMethod, ParametersOf, PathOf, ResponseOf, Schemas } from './types';
 
 type RequestOptions<Method extends HttpMethod, Path extends PathOf<Method>> = ParametersOf<
@@ -73,12 +74,13 @@ export function createApiClient(clientOptions: ApiClientOptions): ApiClient {
     return async (path: string, options: UntypedOptions = {}): Promise<unknown> => {
       try {
         const response = await http.request({ method, ...toConfig(path, options) });
+        synchronizeClock(response.headers.date);
         onReachability(true);
         return response.data;
       } catch (error) {
         if (isCancel(error)) throw error;
         const apiError = toApiError(error);
-        onReachability(apiError.code !== 'unreachable');
+        onReachability(apiError.code !== 'unreachable' && apiError.status !== 503);
         if (token && apiError.status === 401) onUnauthenticated();
         throw apiError;
       }

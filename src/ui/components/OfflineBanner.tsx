@@ -5,6 +5,7 @@ import { useApi } from '../../app/session';
 import { probeServer, useIsOffline } from '../../app/connectivity';
 import { CurrentSiteContext } from '../../app/currentSite';
 import { formatMoment } from '../../format/time';
+import { toServerTime } from '../../protocol/serverClock';
 import { Banner } from './Banner';
 import { TextButton } from './TextButton';
 
@@ -18,7 +19,7 @@ export function OfflineBanner(): ReactNode {
   const queries = queryClient.getQueryCache().getAll();
   const updatedAtMs = Math.max(0, ...queries.map((query) => query.state.dataUpdatedAt));
   const message = site
-    ? t('common.offlineValues', { time: formatMoment(updatedAtMs, site.timezone) })
+    ? t('common.offlineValues', { time: formatMoment(toServerTime(updatedAtMs), site.timezone) })
     : t('common.offlineWaiting');
 
   return (

@@ -52,6 +52,7 @@ export function useForm<Values extends FormikValues>(options: FormOptions<Values
   const formik = useFormik<Values>({
     initialValues: options.initialValues,
     validationSchema: options.validationSchema,
+    onReset: () => setFailure(null),
     async onSubmit(values) {
       setFailure(null);
       try {

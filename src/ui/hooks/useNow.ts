@@ -1,11 +1,17 @@
 import { useEffect, useState } from 'react';
+import { getServerNow, onClockChange } from '../../protocol/serverClock';
 
-/** The current time in epoch milliseconds, updated every `intervalMs`. */
+/** The server's time in epoch milliseconds, updated every `intervalMs`. */
 export function useNow(intervalMs: number): number {
-  const [nowMs, setNowMs] = useState(() => Date.now());
+  const [nowMs, setNowMs] = useState(getServerNow);
   useEffect(() => {
-    const timer = setInterval(() => setNowMs(Date.now()), intervalMs);
-    return () => clearInterval(timer);
+    const updateNow = (): void => setNowMs(getServerNow());
+    const timer = setInterval(updateNow, intervalMs);
+    const unsubscribe = onClockChange(updateNow);
+    return () => {
+      clearInterval(timer);
+      unsubscribe();
+    };
   }, [intervalMs]);
   return nowMs;
 }
