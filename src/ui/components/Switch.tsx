@@ -39,10 +39,13 @@ export function SwitchTrack(props: SwitchTrackProps): ReactNode {
 interface SwitchProps extends SwitchTrackProps {
   label: string;
   onChange: (isOn: boolean) => void;
+  /** Keeps the switch pressable while it is busy. */
+  isInterruptible?: boolean;
 }
 
 /** Fully controlled: the thumb moves only when `isOn` changes. */
-export function Switch({ label, onChange, ...trackProps }: SwitchProps): ReactNode {
+export function Switch(props: SwitchProps): ReactNode {
+  const { label, onChange, isInterruptible, ...trackProps } = props;
   const { haptics } = useServices();
   const { isOn, isBusy, isDisabled } = trackProps;
   return (
@@ -51,7 +54,7 @@ export function Switch({ label, onChange, ...trackProps }: SwitchProps): ReactNo
       aria-label={label}
       aria-checked={isOn}
       aria-busy={isBusy}
-      disabled={isDisabled || isBusy}
+      disabled={isDisabled || (isBusy && !isInterruptible)}
       onPress={() => {
         haptics.playToggle();
         onChange(!isOn);
