@@ -7,9 +7,11 @@ interface StoredValue<Value> {
   isLoaded: boolean;
 }
 
+const writeListeners = new Set<(key: string, value: unknown) => void>();
+
 /**
- * State that survives a restart, stored as JSON under `key`. Two callers with one key do not
- * share updates. A key from `getAccountKey` is removed on sign-out.
+ * State that survives a restart, stored as JSON under `key`. Callers with one key share
+ * updates. A key from `getAccountKey` is removed on sign-out.
  */
 export function useStoredValue<Value>(key: string, defaultValue: Value): StoredValue<Value> {
   const { storage } = useServices();
@@ -17,6 +19,10 @@ export function useStoredValue<Value>(key: string, defaultValue: Value): StoredV
 
   useEffect(() => {
     let isCurrent = true;
+    function handleWrite(writtenKey: string, value: unknown): void {
+      if (writtenKey === key) setEntry({ key, value: value as Value });
+    }
+    writeListeners.add(handleWrite);
     void storage
       .getItem(key)
       .then((json) => (json === null ? undefined : (JSON.parse(json) as Value)))
@@ -24,12 +30,13 @@ export function useStoredValue<Value>(key: string, defaultValue: Value): StoredV
       .then((value) => isCurrent && setEntry({ key, value }));
     return () => {
       isCurrent = false;
+      writeListeners.delete(handleWrite);
     };
   }, [storage, key]);
 
   const setValue = useCallback(
     (value: Value) => {
-      setEntry({ key, value });
+      writeListeners.forEach((listener) => listener(key, value));
       void storage.setItem(key, JSON.stringify(value));
     },
     [storage, key],
