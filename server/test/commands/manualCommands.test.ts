@@ -1,7 +1,6 @@
 import { expect } from 'vitest';
 import { test } from '../support/fixtures.js';
-
-const IGNORING_COMMANDS = { simulatorOptions: { switches: { isIgnoringCommands: true } } };
+import { IGNORING_COMMANDS } from '../support/testFarm.js';
 
 test('a command is answered as sent, then acked, and the output shows on', async ({ farm }) => {
   const pump = await farm.addDevice();

@@ -2,6 +2,9 @@ import { randomBytes } from 'node:crypto';
 import { createSession } from '../../src/accounts/sessions.js';
 import { addInventoryItems } from '../../src/devices/inventory.js';
 
+/** For `addDevice`: a device that stays online, but neither executes nor acks commands. */
+export const IGNORING_COMMANDS = { simulatorOptions: { switches: { isIgnoringCommands: true } } };
+
 export async function createUser(
   server,
   { email, displayName = email.split('@')[0], units = 'metric' },

@@ -1,4 +1,7 @@
 import { createServer } from 'node:http';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import { isDeepStrictEqual } from 'node:util';
+import mqtt from 'mqtt';
 import supertest from 'supertest';
 import { startBroker } from '../../dev/broker.js';
 import { createDevCertificates } from '../../dev/certificates.js';
@@ -14,6 +17,7 @@ import { startServer } from '../../src/server.js';
 import { createTestDatabase } from './testDatabase.js';
 
 const MAX_SETTLE_ROUNDS = 20;
+const ROUND_TRIP_TURNS = 50;
 
 /**
  * The production server on its own database, with a TLS broker, an SMTP server and a manual clock.
@@ -47,8 +51,11 @@ export async function startTestServer({ startTime, serviceOverrides }) {
   const url = `http://127.0.0.1:${await listenOnLoopback(httpServer, 0)}`;
 
   async function start() {
-    const mqtt = { url: broker.url, ...certificates.mqttCredentials };
-    server = startServer(services, { databaseUrl: testDatabase.url, mqtt, trustedProxies: [] });
+    server = startServer(services, {
+      databaseUrl: testDatabase.url,
+      mqtt: { url: broker.url, ...certificates.mqttCredentials },
+      trustedProxies: [],
+    });
     await server.waitUntilActive();
     await settle();
   }
@@ -58,23 +65,24 @@ export async function startTestServer({ startTime, serviceOverrides }) {
     server = null;
   }
 
-  const countCommands = async () =>
-    (await database.selectFrom('commands').select('id').execute()).length;
+  const getCommandStatuses = () =>
+    database.selectFrom('commands').select('status').orderBy('sequenceNumber').execute();
 
-  /** Waits for ingestion and runs scheduler passes until devices and server have nothing left to say. */
+  /** Alternates ingestion and scheduler passes until a round changes no command. */
   async function settle() {
     for (let round = 0; server && round < MAX_SETTLE_ROUNDS; round++) {
-      const commandCount = await countCommands();
+      const statusesBefore = await getCommandStatuses();
       await waitForMessages();
       await server.runSchedulerPass();
       await waitForMessages();
-      if (commandCount === (await countCommands()) && (round > 0 || commandCount === 0)) return;
+      if (isDeepStrictEqual(statusesBefore, await getCommandStatuses())) return;
     }
   }
 
   async function waitForMessages() {
-    if (!server.dependencies.isBrokerConnected()) return;
-    await broker.waitUntilAcknowledged();
+    // Server, broker and devices share this event loop: each hop of a message takes a few turns.
+    for (let turn = 0; turn < ROUND_TRIP_TURNS; turn++) await yieldToEventLoop();
+    if (server.dependencies.isBrokerConnected()) await broker.waitUntilAcknowledged();
   }
 
   await start();
@@ -112,6 +120,23 @@ export async function startTestServer({ startTime, serviceOverrides }) {
       });
       simulatedDevices.push(device);
       return device;
+    },
+
+    /** Publishes one raw message with the certificate of `serial`, which has no simulated device. */
+    async publishAsDevice(serial, channel, payload, options = {}) {
+      const { certificatePem: cert, privateKeyPem: key } = await issueClientCertificate(
+        certificates.authority,
+        serial,
+      );
+      const client = await mqtt.connectAsync(broker.url, {
+        ca: certificates.authority.certificatePem,
+        cert,
+        key,
+      });
+      const body = typeof payload === 'string' ? payload : JSON.stringify(payload);
+      await client.publishAsync(`devices/${serial}/${channel}`, body, { qos: 1, ...options });
+      await client.endAsync();
+      await settle();
     },
 
     /** Moves the clock in steps of `stepSec`; after each, devices report and the server settles. */

@@ -1,0 +1,46 @@
+import { expect } from 'vitest';
+import { test } from '../support/fixtures.js';
+
+async function reportFault(server, device, fault) {
+  await device.simulator.setFault(fault);
+  await server.settle();
+}
+
+test('a fault sets the status and raises a critical alert', async ({ server, farm }) => {
+  const pump = await farm.addDevice();
+
+  await reportFault(server, pump, 'overload');
+
+  expect(await farm.getDevice(pump)).toMatchObject({ status: 'fault', fault: 'overload' });
+  expect(await farm.listAlerts()).toMatchObject([{ kind: 'fault', severity: 'critical' }]);
+});
+
+test('a faulty device gets one failsafe off', async ({ server, farm }) => {
+  const pump = await farm.addDevice();
+  await farm.sendCommand(pump, { action: 'on' });
+
+  await reportFault(server, pump, 'overload');
+
+  expect(await farm.listCommands(pump)).toMatchObject([
+    { action: 'on' },
+    { action: 'off', source: 'failsafe' },
+  ]);
+});
+
+test('faulty life support is not switched off', async ({ server, farm }) => {
+  const fan = await farm.addDevice({ kind: 'fan' });
+
+  await reportFault(server, fan, 'bearing');
+
+  expect(await farm.listCommands(fan)).toEqual([]);
+});
+
+test('the alert resolves when the fault clears', async ({ server, farm }) => {
+  const pump = await farm.addDevice();
+  await reportFault(server, pump, 'overload');
+
+  await reportFault(server, pump, null);
+
+  expect((await farm.getDevice(pump)).status).toBe('online');
+  expect(await farm.listAlerts()).toMatchObject([{ resolvedAt: expect.any(String) }]);
+});
