@@ -14,6 +14,16 @@ jest.mock('expo-font', () => ({
   useFonts: () => [true, null],
 }));
 
+// The real button calls onPress three animation frames late, outside the act() scope of a press.
+// The end-to-end tests use the real one.
+jest.mock('@rcaferati/react-native-awesome-button', () => {
+  const { createElement } = require('react');
+  const { Pressable } = require('react-native');
+  return function ImmediateButton({ dangerouslySetPressableProps, ...props }) {
+    return createElement(Pressable, { role: 'button', ...dangerouslySetPressableProps, ...props });
+  };
+});
+
 // FlashList renders only the rows that fit its measured size, and Jest has no layout.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const measureWindow = () => ({ x: 0, y: 0, width: 390, height: 844 });
