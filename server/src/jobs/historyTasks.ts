@@ -1,5 +1,23 @@
+import { z } from 'zod';
+import { deleteExpiredHistory, eraseReadings } from '../history/retention.js';
+import { getRetentionCutoff } from '../history/timeRange.js';
+import { idSchema } from '../http/schemas.js';
 import type { BackgroundTasks, ScheduledTask } from './tasks.js';
 
-export const historySchedule: ScheduledTask[] = [];
+const RETENTION_INTERVAL_SEC = 3600;
 
-export const historyJobs: BackgroundTasks = {};
+const erasePayloadSchema = z.object({ deviceIds: z.array(idSchema) });
+
+export const historySchedule: ScheduledTask[] = [
+  {
+    name: 'delete_expired_history',
+    intervalSec: RETENTION_INTERVAL_SEC,
+    run: ({ reportDatabase }, { now }) =>
+      deleteExpiredHistory(reportDatabase, getRetentionCutoff(now)),
+  },
+];
+
+export const historyJobs: BackgroundTasks = {
+  erase_readings: (payload, { reportDatabase }) =>
+    eraseReadings(reportDatabase, erasePayloadSchema.parse(payload).deviceIds),
+};

@@ -1,0 +1,62 @@
+import { sql } from 'kysely';
+import type { Database } from '../database/database.js';
+import { METRICS } from '../devices/metricCatalog.js';
+import type { PageQuery } from '../http/pagination.js';
+import { matchBeforeCursor, type EntryOf } from './eventEntries.js';
+import {
+  matchSeriesReadings,
+  matchSeriesRollups,
+  selectSeries,
+  type LogFilter,
+} from './logFilter.js';
+
+/**
+ * One entry per device and timestamp, newest first; its sequence number is the device's.
+ *
+ * Readings have no index on time alone, which would slow ingestion. So the query probes each
+ * series for its newest reading, keeps the `limit` devices with the newest, and reads only those.
+ * The rollup check spares a series without readings in the range a probe of every partition.
+ */
+export async function listReadingEntries(
+  database: Database,
+  filter: LogFilter,
+  { cursor, limit }: PageQuery,
+): Promise<EntryOf<'reading'>[]> {
+  const cursorEnd = cursor && new Date(cursor.at.getTime() + 1);
+  const range = { ...filter, end: cursorEnd && cursorEnd < filter.end ? cursorEnd : filter.end };
+  const isCandidate = sql`${matchSeriesReadings(range)} AND ${matchBeforeCursor('at', 'series.sequenceNumber', cursor)}`;
+
+  const { rows } = await sql<Omit<EntryOf<'reading'>, 'id' | 'type'>>`
+    WITH series AS (${selectSeries(filter)}),
+    newest_devices AS (
+      SELECT device_id, max(at) AS newest_at
+      FROM series, LATERAL (
+        SELECT at FROM readings
+        WHERE ${isCandidate} AND EXISTS (SELECT FROM hourly_readings WHERE ${matchSeriesRollups(range)})
+        ORDER BY at DESC LIMIT 1
+      ) AS newest
+      GROUP BY device_id, sequence_number
+      ORDER BY newest_at DESC, sequence_number DESC LIMIT ${limit}
+    ),
+    lower_bound AS (
+      SELECT CASE WHEN count(*) = ${limit} THEN min(newest_at) ELSE '-infinity' END AS oldest_at
+      FROM newest_devices
+    )
+    SELECT device_id, device_name, sequence_number, at,
+      json_agg(
+        json_build_object('metric', metric, 'value', value)
+        ORDER BY array_position(${METRICS}::text[], metric)
+      ) AS readings
+    FROM series JOIN newest_devices USING (device_id), LATERAL (
+      SELECT at, value FROM readings
+      WHERE ${isCandidate} AND at >= (SELECT oldest_at FROM lower_bound)
+      ORDER BY at DESC LIMIT ${limit}
+    ) AS candidates
+    GROUP BY at, sequence_number, device_id, device_name
+    ORDER BY at DESC, sequence_number DESC LIMIT ${limit}`.execute(database);
+  return rows.map((row) => ({
+    ...row,
+    type: 'reading',
+    id: `${row.deviceId}_${row.at.getTime()}`,
+  }));
+}
