@@ -7,9 +7,9 @@ import typescript from 'typescript-eslint';
 /** A module imports only from the layers after its own. */
 const LAYERS = [
   ['routes', 'ingest', 'jobs'],
-  ['routines', 'safety', 'history'],
+  ['routines', 'safety', 'history', 'dashboard'],
   ['commands', 'notifications'],
-  ['alerts', 'weather', 'devices'],
+  ['alerts', 'weather', 'devices', 'readings'],
   ['sites', 'accounts'],
   ['http', 'database', 'mqtt', 'mail', 'certificates'],
 ];

@@ -1,6 +1,6 @@
 import type pg from 'pg';
 import { OUTBOX_CHANNEL } from './commands/outbox.js';
-import { createDatabase, createPool } from './database/database.js';
+import { createDatabase } from './database/database.js';
 import type { Dependencies } from './dependencies.js';
 import { startDeviceLink } from './ingest/deviceLink.js';
 import { startJobRunner } from './jobs/jobRunner.js';
@@ -18,17 +18,20 @@ export interface ActiveServer {
   stop(): Promise<void>;
 }
 
+interface ActiveServerOptions {
+  openPool: (size: number) => pg.Pool;
+  mqtt: MqttSettings;
+  /** The connection that holds the leader lock. */
+  leaderClient: pg.Client;
+}
+
 export async function startActiveServer(
-  {
-    databaseUrl,
-    mqtt,
-    leaderClient,
-  }: { databaseUrl: string; mqtt: MqttSettings; leaderClient: pg.Client },
+  { openPool, mqtt, leaderClient }: ActiveServerOptions,
   apiDependencies: Dependencies,
 ): Promise<ActiveServer> {
   // Pools of their own, so that a busy API cannot keep a stop from being published.
-  const devicePool = createPool(databaseUrl, DEVICE_POOL_SIZE, apiDependencies.logger);
-  const queuePool = createPool(databaseUrl, QUEUE_POOL_SIZE, apiDependencies.logger);
+  const devicePool = openPool(DEVICE_POOL_SIZE);
+  const queuePool = openPool(QUEUE_POOL_SIZE);
   const dependencies = {
     ...apiDependencies,
     pool: devicePool,
@@ -37,6 +40,13 @@ export async function startActiveServer(
 
   await leaderClient.query(`LISTEN ${OUTBOX_CHANNEL}`);
   const jobRunner = await startJobRunner(queuePool, apiDependencies);
+  // A job runner that dies ends the leadership, and the next election starts everything afresh.
+  let isStopping = false;
+  const resignUnlessStopping = (): void => {
+    if (!isStopping) void leaderClient.end();
+  };
+  jobRunner.promise.then(resignUnlessStopping, resignUnlessStopping);
+
   let scheduler: Scheduler | null = null;
   const link = await startDeviceLink(
     { settings: mqtt, onControlBatch: () => scheduler?.handleControlChange() },
@@ -55,6 +65,7 @@ export async function startActiveServer(
       await link.publishOutbox();
     },
     async stop(): Promise<void> {
+      isStopping = true;
       await Promise.allSettled([scheduler.stop(), link.stop(), jobRunner.stop()]);
       await Promise.all([devicePool.end(), queuePool.end()]);
     },

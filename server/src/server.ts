@@ -1,8 +1,10 @@
 import { EventEmitter, once } from 'node:events';
 import type { Express } from 'express';
+import type pg from 'pg';
 import { startActiveServer, type ActiveServer } from './activeServer.js';
 import { createDatabase, createPool } from './database/database.js';
 import { competeForLeadership } from './database/leadership.js';
+import { createSocketRegistry } from './database/socketRegistry.js';
 import type { Dependencies, Services } from './dependencies.js';
 import { createApplication } from './http/application.js';
 import { createMetrics } from './metrics.js';
@@ -33,8 +35,11 @@ export interface Server {
 export function startServer(services: Services, settings: ServerSettings): Server {
   const { clock, logger } = services;
   const { databaseUrl, mqtt, trustedProxies } = settings;
-  const pool = createPool(databaseUrl, API_POOL_SIZE, logger);
-  const reportPool = createPool(databaseUrl, REPORT_POOL_SIZE, logger);
+  const sockets = createSocketRegistry();
+  const openPool = (size: number): pg.Pool =>
+    createPool(databaseUrl, size, logger, sockets.createSocket);
+  const pool = openPool(API_POOL_SIZE);
+  const reportPool = openPool(REPORT_POOL_SIZE);
   const metrics = createMetrics();
   const events = new EventEmitter();
   const shutdown = new AbortController();
@@ -54,16 +59,16 @@ export function startServer(services: Services, settings: ServerSettings): Serve
     logger,
     signal: shutdown.signal,
     async startLeading(leaderClient) {
-      const startedServer = await startActiveServer(
-        { databaseUrl, mqtt, leaderClient },
-        dependencies,
-      );
+      const startedServer = await startActiveServer({ openPool, mqtt, leaderClient }, dependencies);
       activeServer = startedServer;
       logger.info('This server is active');
       events.emit('active');
       return () => {
         activeServer = null;
-        return startedServer.stop();
+        const stopping = startedServer.stop();
+        // Without the lock, another server may take over: no write in progress may still commit.
+        if (!shutdown.signal.aborted) sockets.destroySockets();
+        return stopping;
       };
     },
   });

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { sql, type SqlBool } from 'kysely';
 import type { AlertDetails } from '../alerts/alertDetails.js';
 import { raiseAlerts } from '../alerts/raiseAlerts.js';
 import type { Transaction } from '../database/database.js';
@@ -43,12 +44,6 @@ export async function resolveClearedLatchAlerts(
     .set({ resolvedAt: now })
     .where(matchAny('id', alertIds))
     .where('resolvedAt', 'is', null)
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('deviceOutputs').select('deviceId').whereRef('latchAlertId', '=', 'alerts.id'),
-        ),
-      ),
-    )
+    .where(sql<SqlBool>`NOT EXISTS (SELECT FROM device_outputs WHERE latch_alert_id = alerts.id)`)
     .execute();
 }

@@ -1,3 +1,4 @@
+import type { Socket } from 'node:net';
 import {
   CamelCasePlugin,
   Kysely,
@@ -18,12 +19,18 @@ const MAX_TRANSACTION_ATTEMPTS = 3;
 // Sequence numbers and counts stay far below Number.MAX_SAFE_INTEGER.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
-export function createPool(databaseUrl: string, maxConnections: number, logger: Logger): pg.Pool {
+export function createPool(
+  databaseUrl: string,
+  maxConnections: number,
+  logger: Logger,
+  createSocket?: () => Socket,
+): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: maxConnections,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    stream: createSocket,
     // JIT compilation takes longer than any of this server's queries run.
     options: '-c timezone=UTC -c jit=off',
   });

@@ -72,5 +72,5 @@ export function defineRoute<
   Headers extends z.ZodObject,
   const Response extends ResponseDefinition,
 >(route: Route<RouteAccess, Query, Body, Headers, Response>): Route {
-  return route as unknown as Route;
+  return route;
 }

@@ -62,7 +62,7 @@ test('the alert resolves when the output reports off', async ({ server, farm }) 
   expect(await farm.listAlerts()).toMatchObject([{ resolvedAt: expect.any(String) }]);
 });
 
-test('a timed run whose ack was lost is still supervised', async ({ server, farm }) => {
+test('a timed run whose ack was lost is still supervised', async ({ farm }) => {
   const pump = await farm.addDevice({ simulatorOptions: { switches: { isDroppingAcks: true } } });
 
   await farm.sendCommand(pump, { action: 'on_for', durationMin: 20 });
