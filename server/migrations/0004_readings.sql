@@ -1,12 +1,13 @@
 -- Up Migration
 
--- No foreign key: a job erases the readings of a removed device.
+-- No foreign key: a job erases the readings of a removed device. The key includes the value, so a
+-- redelivered reading is stored once and two different readings may share a timestamp.
 CREATE TABLE readings (
   device_id uuid NOT NULL,
   at timestamptz NOT NULL,
   value double precision NOT NULL,
   metric text COLLATE "C" NOT NULL,
-  PRIMARY KEY (device_id, metric, at)
+  PRIMARY KEY (device_id, metric, at, value)
 ) PARTITION BY RANGE (at);
 
 CREATE TABLE hourly_readings (
@@ -27,3 +28,6 @@ CREATE TABLE latest_readings (
   metric text COLLATE "C" NOT NULL,
   PRIMARY KEY (device_id, metric)
 ) WITH (fillfactor = 50);
+
+-- The first message after the claim, or after the last time offline.
+ALTER TABLE device_liveness ADD COLUMN online_since timestamptz;

@@ -1,7 +1,85 @@
-/* eslint-disable */
+import { sql } from 'kysely';
+import { runTransaction, type Database, type Transaction } from '../database/database.js';
+import { isTransientDatabaseError } from '../database/errors.js';
 import type { Dependencies } from '../dependencies.js';
+import { advanceLatestReadings } from '../readings/latestReadings.js';
+import { createReadingPartitions, getPartitionIndex } from '../readings/partitions.js';
+import { findStoredReadings, storeReadings } from '../readings/storeReadings.js';
+import { enforceLockouts } from '../routes/enforceLockouts.js';
+import { evaluateSensorTriggers } from '../routines/routineHooks.js';
+import { recordHeartbeats } from '../safety/liveness.js';
+import { evaluateThresholds } from '../safety/thresholdEvaluation.js';
 import type { BatchProcessor } from './messageQueue.js';
+import { extractReadings, type IncomingReading, type TelemetryBatch } from './telemetryReadings.js';
 
-export function createTelemetryProcessor(dependencies: Dependencies): BatchProcessor {
-  return async () => {};
+type TelemetryDependencies = Pick<Dependencies, 'database' | 'clock' | 'logger' | 'metrics'>;
+
+/** Stores each batch of `/telemetry` messages, and applies the rules to it, in one transaction. */
+export function createTelemetryProcessor(dependencies: TelemetryDependencies): BatchProcessor {
+  const { database, metrics } = dependencies;
+  const knownPartitionIndexes = new Set<number>();
+  return async (messages) => {
+    const batch = await extractReadings(database, messages);
+    if (batch.deviceIds.length > 0) {
+      await createMissingPartitions(database, batch.readings, knownPartitionIndexes);
+      await runTransaction(database, (transaction) => applyBatch(transaction, batch, dependencies));
+    }
+    for (const reason of batch.messageDropReasons) metrics.droppedMessages.inc({ reason });
+    for (const reason of batch.valueDropReasons) metrics.droppedReadings.inc({ reason });
+  };
+}
+
+async function createMissingPartitions(
+  database: Database,
+  readings: IncomingReading[],
+  knownIndexes: Set<number>,
+): Promise<void> {
+  for (const { at } of readings) {
+    if (knownIndexes.has(getPartitionIndex(at))) continue;
+    await createReadingPartitions(database, at, at);
+    knownIndexes.add(getPartitionIndex(at));
+  }
+}
+
+async function applyBatch(
+  transaction: Transaction,
+  batch: TelemetryBatch,
+  dependencies: TelemetryDependencies,
+): Promise<void> {
+  const now = dependencies.clock.now();
+  const existingDeviceIds = await recordHeartbeats(transaction, batch.deviceIds, now);
+  const appliedReadings = await findStoredReadings(
+    transaction,
+    batch.readings.filter(({ isRedelivered }) => isRedelivered),
+  );
+  const readings = batch.readings.filter(
+    (reading) => existingDeviceIds.has(reading.deviceId) && !appliedReadings.has(reading),
+  );
+  if (readings.length === 0) return;
+
+  await storeReadings(transaction, readings);
+  // Rules come last, so that the device rows that they lock are held as briefly as possible.
+  const currentReadings = await advanceLatestReadings(transaction, readings);
+  const lockouts = await evaluateThresholds(transaction, currentReadings, now);
+  await enforceLockouts(transaction, lockouts, now);
+  await runIsolated(transaction, dependencies, () =>
+    evaluateSensorTriggers(transaction, currentReadings, now),
+  );
+}
+
+/** A failing routine must not undo the batch's readings, alerts and fail-safe stops. */
+async function runIsolated(
+  transaction: Transaction,
+  { logger, metrics }: TelemetryDependencies,
+  evaluateRoutines: () => Promise<void>,
+): Promise<void> {
+  await sql`SAVEPOINT before_routines`.execute(transaction);
+  try {
+    await evaluateRoutines();
+  } catch (error) {
+    if (isTransientDatabaseError(error)) throw error;
+    await sql`ROLLBACK TO SAVEPOINT before_routines`.execute(transaction);
+    metrics.failedTasks.inc({ task: 'evaluate_sensor_triggers' });
+    logger.error({ err: error }, 'Sensor triggers failed; the batch is stored without them');
+  }
 }
