@@ -29,6 +29,8 @@ export interface DeviceMessage {
   payload: Buffer;
   /** True for a stored message that the broker replays on subscribe. */
   isRetained: boolean;
+  /** True when the broker sends the message again after a missing PUBACK. */
+  isRedelivered: boolean;
 }
 
 export interface ConnectionOptions {
@@ -79,7 +81,8 @@ export function openSession(options: SessionOptions): Connection & { client: Mqt
     const channel = channels.find((candidate) => candidate === topic.channel);
     if (!channel) return acknowledge();
     const payload = packet.payload as Buffer;
-    onMessage({ serial: topic.serial, channel, payload, isRetained: packet.retain }, acknowledge);
+    const { retain: isRetained, dup: isRedelivered } = packet;
+    onMessage({ serial: topic.serial, channel, payload, isRetained, isRedelivered }, acknowledge);
   });
 
   /** Reconnect attempts repeat the same error every second; it is logged once per outage. */
