@@ -7,8 +7,8 @@ import { startJobRunner } from './jobs/jobRunner.js';
 import { startScheduler, type Scheduler } from './jobs/scheduler.js';
 import type { MqttSettings } from './mqtt/connection.js';
 
-/** One connection each for the two ingestion queues, the two publishers and the seven schedules. */
-const DEVICE_POOL_SIZE = 11;
+/** One connection each for the two ingestion queues, the two publishers and the eight schedules. */
+const DEVICE_POOL_SIZE = 12;
 const QUEUE_POOL_SIZE = 10;
 
 /** The work that only the elected server does. */

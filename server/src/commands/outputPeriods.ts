@@ -32,7 +32,10 @@ export async function recordOutputPeriods(
 }
 
 /** The report of `off` arrives late after an outage of the device or of the server. */
-function estimateRunEnd({ status, failSafe, lastSeenAt, state }: DeviceOutput, now: Date): Date {
+export function estimateRunEnd(
+  { status, failSafe, lastSeenAt, state }: DeviceOutput,
+  now: Date,
+): Date {
   if (status === 'offline' && failSafe === 'off_on_loss' && lastSeenAt) return lastSeenAt;
   const hasTimerEnded = state.runEndsAt !== null && state.runEndsAt < now;
   const hasOutlastedTimer = state.isOverrun && status !== 'offline';

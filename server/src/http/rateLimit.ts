@@ -37,8 +37,16 @@ export async function limitFailedAttempts<Result>(
   // Counting first and refunding later keeps concurrent attempts within the limit.
   await consumeRateLimit(pool, limit, subject);
   const result = await attempt();
-  await createLimiter(pool, limit).reward(hashSubject(subject));
+  await refundRateLimit(pool, limit, subject);
   return result;
+}
+
+export async function refundRateLimit(
+  pool: pg.Pool,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
+  await createLimiter(pool, limit).reward(hashSubject(subject));
 }
 
 export async function deleteExpiredRateLimits(pool: pg.Pool): Promise<void> {

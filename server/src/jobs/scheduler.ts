@@ -4,7 +4,7 @@ import { accountSchedule } from './accountTasks.js';
 import { commandSchedule } from './commandTasks.js';
 import { historySchedule } from './historyTasks.js';
 import { notificationSchedule } from './notificationTasks.js';
-import { routineSchedule, runSchedule } from './routineTasks.js';
+import { routineSchedule, runSchedule, weatherSchedule } from './routineTasks.js';
 import { safetySchedule } from './safetyTasks.js';
 import { createSerialRunner, type SerialRunner } from './serialRunner.js';
 import type { ScheduledTask, SchedulerPass } from './tasks.js';
@@ -31,6 +31,7 @@ export function startScheduler(
   const runners = [
     commandRunner,
     createRunner(safetySchedule),
+    createRunner(weatherSchedule),
     createRunner(routineSchedule),
     runRunner,
     createRunner(notificationSchedule),

@@ -7,7 +7,15 @@ const ROLE_RANKS: Record<MemberRole, number> = { viewer: 0, operator: 1, owner: 
 
 /** The tables whose rows belong to one site. */
 type SiteResource =
-  'sites' | 'zones' | 'memberships' | 'devices' | 'commands' | 'thresholds' | 'routines' | 'alerts';
+  | 'sites'
+  | 'zones'
+  | 'memberships'
+  | 'devices'
+  | 'commands'
+  | 'thresholds'
+  | 'routines'
+  | 'routineRuns'
+  | 'alerts';
 
 /**
  * Requires `role` or higher on the site that owns the resource named by the path's `:id`.
