@@ -1,7 +1,8 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { addDays, addMinutes } from '../clock.js';
 import type { Database } from '../database/database.js';
 import type { UnitSystem } from '../database/schema.generated.js';
+import { hashSecret } from './hashSecret.js';
 
 const SESSION_IDLE_DAYS = 90;
 /** Limits how often polling writes to the session row. */
@@ -24,7 +25,7 @@ export async function createSession(
   const token = randomBytes(32).toString('base64url');
   await database
     .insertInto('sessions')
-    .values({ userId, tokenHash: hashToken(token), lastUsedAt: now })
+    .values({ userId, tokenHash: hashSecret(token), lastUsedAt: now })
     .execute();
   return token;
 }
@@ -38,7 +39,7 @@ export async function authenticateToken(
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .select(['sessions.id as sessionId', 'userId', 'email', 'displayName', 'units', 'lastUsedAt'])
-    .where('tokenHash', '=', hashToken(token))
+    .where('tokenHash', '=', hashSecret(token))
     .where('lastUsedAt', '>', addDays(now, -SESSION_IDLE_DAYS))
     .executeTakeFirst();
   if (session && addMinutes(session.lastUsedAt, LAST_USED_RESOLUTION_MIN) <= now) {
@@ -51,6 +52,14 @@ export async function authenticateToken(
   return session;
 }
 
-function hashToken(token: string): string {
-  return createHash('sha256').update(token).digest('hex');
+/** The session's push token goes with it. */
+export async function deleteSession(database: Database, sessionId: string): Promise<void> {
+  await database.deleteFrom('sessions').where('id', '=', sessionId).execute();
+}
+
+export async function deleteExpiredSessions(database: Database, now: Date): Promise<void> {
+  await database
+    .deleteFrom('sessions')
+    .where('lastUsedAt', '<=', addDays(now, -SESSION_IDLE_DAYS))
+    .execute();
 }

@@ -1,1 +1,19 @@
-export const ACCOUNT_PROBLEMS = {} as const;
+export const ACCOUNT_PROBLEMS = {
+  code_incorrect: { status: 400, title: 'The sign-in code is incorrect' },
+  code_expired: { status: 400, title: 'The sign-in code is expired, used or void' },
+  mail_unavailable: { status: 502, title: 'The mail server did not accept the message' },
+  email_undeliverable: { status: 400, title: 'The mail server rejected the address' },
+  account_owns_shared_sites: { status: 409, title: 'The account owns sites with other members' },
+  site_limit_reached: { status: 409, title: 'The account owns the maximum number of sites' },
+  zone_limit_reached: { status: 409, title: 'The site holds the maximum number of zones' },
+  zone_name_taken: { status: 409, title: 'The site already has a zone with this name' },
+  zone_not_empty: { status: 409, title: 'The zone still holds devices' },
+  member_limit_reached: { status: 409, title: 'The site has the maximum number of members' },
+  cannot_invite_self: { status: 409, title: 'The address belongs to the caller' },
+  already_member: { status: 409, title: 'The address belongs to a member of the site' },
+  already_invited: { status: 409, title: 'The address has a pending invite to the site' },
+  invite_not_found: { status: 404, title: 'The address of the caller has no such invite' },
+  invite_expired: { status: 410, title: 'The invite is expired' },
+  member_not_active: { status: 409, title: 'The member has not accepted the invite' },
+  owner_must_hand_over: { status: 409, title: 'The Owner must hand the site over first' },
+} as const;

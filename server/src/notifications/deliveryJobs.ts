@@ -1,0 +1,77 @@
+import type { Logger } from 'pino';
+import { z } from 'zod';
+import type { Database } from '../database/database.js';
+import { enqueueJobs, type JobRequest } from '../database/jobQueue.js';
+import { idSchema } from '../http/schemas.js';
+
+/**
+ * A queue runs one job at a time. Together these occupy at most 8 of the job runner's 10 workers,
+ * so a mail server or relay that hangs cannot hold up the other.
+ */
+const QUEUE_COUNTS = { mail: 3, push: 5 };
+const MAX_RETRY_DELAY_SEC = 60;
+/** About a day. */
+const MAX_ATTEMPT_COUNT = 1440;
+/** About 8 minutes, after which the next repeat takes its turn. */
+const MAX_REPEAT_ATTEMPT_COUNT = 13;
+
+const commonFields = { membershipId: idSchema, failedAttemptCount: z.int().default(0) };
+const alertIdsSchema = z.array(idSchema);
+
+/** One message to one recipient. It holds no address, token or user id; those are read when it is sent. */
+export const deliverySchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('invite_mail'), ...commonFields }),
+  z.object({ type: z.literal('alert_mail'), alertIds: alertIdsSchema, ...commonFields }),
+  z.object({
+    type: z.literal('alert_push'),
+    alertIds: alertIdsSchema,
+    sessionId: idSchema,
+    isRepeat: z.boolean(),
+    ...commonFields,
+  }),
+]);
+
+export type Delivery = z.infer<typeof deliverySchema>;
+export type DeliveryRequest = z.input<typeof deliverySchema>;
+
+export async function enqueueDeliveries(
+  database: Database,
+  deliveries: DeliveryRequest[],
+): Promise<void> {
+  await enqueueJobs(database, deliveries.map(toJob));
+}
+
+/** Returns undefined when `delivery` is given up. The queue's own backoff grows to hours, too slow for an alarm. */
+export function getRetryDelaySec(delivery: Delivery): number | undefined {
+  const isRepeat = delivery.type === 'alert_push' && delivery.isRepeat;
+  const maxAttemptCount = isRepeat ? MAX_REPEAT_ATTEMPT_COUNT : MAX_ATTEMPT_COUNT;
+  if (delivery.failedAttemptCount >= maxAttemptCount) return undefined;
+  return Math.min(2 ** delivery.failedAttemptCount, MAX_RETRY_DELAY_SEC);
+}
+
+export async function enqueueRetry(
+  { database, logger }: { database: Database; logger: Logger },
+  delivery: Delivery,
+  error: unknown,
+): Promise<void> {
+  const retry = { ...delivery, failedAttemptCount: delivery.failedAttemptCount + 1 };
+  const delaySec = getRetryDelaySec(retry);
+  if (delaySec === undefined) {
+    logger.error({ err: error, delivery: retry }, 'Delivery abandoned');
+    return;
+  }
+  logger.warn({ err: error, delivery: retry, delaySec }, 'Delivery failed');
+  await enqueueJobs(database, [{ ...toJob(retry), delaySec }]);
+}
+
+function toJob(delivery: DeliveryRequest): JobRequest {
+  const transport = delivery.type === 'alert_push' ? 'push' : 'mail';
+  const queueIndex = parseInt(delivery.membershipId.slice(0, 4), 16) % QUEUE_COUNTS[transport];
+  return {
+    taskName: 'send_delivery',
+    payload: delivery,
+    queueName: `${transport}_${queueIndex}`,
+    // Invites yield to alerts.
+    priority: delivery.type === 'invite_mail' ? 1 : 0,
+  };
+}
