@@ -4,7 +4,12 @@ import { createSession, deleteSession } from '../accounts/sessions.js';
 import { consumeSignInCode, createSignInCode, formatSignInMail } from '../accounts/signInCodes.js';
 import { findOrCreateUser, getUser } from '../accounts/users.js';
 import { Problem } from '../http/problem.js';
-import { consumeRateLimit, limitFailedAttempts, type RateLimit } from '../http/rateLimit.js';
+import {
+  consumeRateLimit,
+  limitFailedAttempts,
+  refundRateLimit,
+  type RateLimit,
+} from '../http/rateLimit.js';
 import { sendMailUnlessRejected } from '../notifications/transports.js';
 import { defineRoute } from './defineRoute.js';
 
@@ -57,6 +62,10 @@ export const signInRoutes = [
       await limitFailedAttempts(pool, FAILED_CODE_LIMIT, clientAddress, () =>
         consumeSignInCode(database, body, now),
       );
+      // Only codes that nobody used count as abuse.
+      for (const [limit, subject] of listCodeLimits(body.email, clientAddress)) {
+        await refundRateLimit(pool, limit, subject);
+      }
       const userId = await findOrCreateUser(database, body.email, now);
       return {
         token: await createSession(database, userId, now),
