@@ -25,6 +25,7 @@ export const common = {
   openPhoneSettings: 'Open phone settings',
   allowAccess: 'Allow access',
   invalidNumber: 'Enter a number, such as 21.5',
+  tooLong: 'Use {{max}} characters or fewer',
   invalidValue: 'Check this value',
   unexpectedError: 'Something went wrong. Try again.',
   crashTitle: 'Something went wrong',

@@ -1,21 +1,26 @@
 import { alertProblems, alerts } from './alerts';
 import { common, commonProblems, metrics, tabs, time } from './common';
 import { deviceProblems, devices } from './devices';
+import { entry, entryProblems } from './entry';
 import { history, historyProblems } from './history';
 import { home } from './home';
+import { memberProblems, members } from './members';
 import { notificationProblems, notifications } from './notifications';
 import { routineProblems, routines } from './routines';
-import { settings } from './settings';
-import { sites } from './sites';
+import { accountDeletion, settings } from './settings';
+import { siteProblems, sites } from './sites';
 import { thresholdProblems, thresholds } from './thresholds';
 import { zoneProblems, zones } from './zones';
 
 export const en = {
+  accountDeletion,
   alerts,
   common,
   devices,
+  entry,
   history,
   home,
+  members,
   metrics,
   notifications,
   routines,
@@ -30,9 +35,12 @@ export const en = {
     ...commonProblems,
     ...alertProblems,
     ...deviceProblems,
+    ...entryProblems,
     ...historyProblems,
+    ...memberProblems,
     ...notificationProblems,
     ...routineProblems,
+    ...siteProblems,
     ...thresholdProblems,
     ...zoneProblems,
   },

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePermissions, useSite } from '../../app/currentSite';
+import { useInvitesQuery } from '../../app/invites';
 import { Icon } from '../components/Icon';
 import { IconButton } from '../components/IconButton';
 import { Text } from '../components/Text';
@@ -16,13 +17,16 @@ export function MainHeader(): ReactNode {
   const navigation = useNavigation();
   const site = useSite();
   const { isOwner } = usePermissions();
+  const hasInvite = Boolean(useInvitesQuery().data?.length);
   const { top } = useSafeAreaInsets();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   return (
     <View style={[styles.header, { paddingTop: top + spacing.xs }]}>
       <Touchable
-        aria-label={t('sites.switchSite', { name: site.name })}
+        aria-label={t(hasInvite ? 'sites.switchSiteWithInvite' : 'sites.switchSite', {
+          name: site.name,
+        })}
         onPress={() => setIsPickerOpen(true)}
         style={styles.picker}
       >
@@ -30,6 +34,7 @@ export function MainHeader(): ReactNode {
           {site.name}
         </Text>
         <Icon name="chevron-down" color="textSecondary" />
+        {hasInvite && <Icon name="email-open-outline" size={20} color="accent" />}
       </Touchable>
       {isOwner && (
         <IconButton

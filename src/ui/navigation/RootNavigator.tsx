@@ -1,6 +1,6 @@
 import { use, type ReactNode } from 'react';
 import { CurrentSiteContext } from '../../app/currentSite';
-import { entryScreens, onboardingScreens, settingsScreens } from './accountScreens';
+import { entryScreens, onboardingScreens, ownerScreens, settingsScreens } from './accountScreens';
 import { deviceScreens } from './deviceScreens';
 import { historyScreens } from './historyScreens';
 import { MainTabs } from './MainTabs';
@@ -13,7 +13,8 @@ export function SignedOutNavigator(): ReactNode {
 }
 
 export function SignedInNavigator(props: Omit<StackContainerProps, 'children'>): ReactNode {
-  if (use(CurrentSiteContext) === null) {
+  const site = use(CurrentSiteContext);
+  if (site === null) {
     return <StackContainer {...props}>{onboardingScreens}</StackContainer>;
   }
   return (
@@ -23,6 +24,7 @@ export function SignedInNavigator(props: Omit<StackContainerProps, 'children'>):
       {routineScreens}
       {historyScreens}
       {settingsScreens}
+      {site.role === 'owner' && ownerScreens}
     </StackContainer>
   );
 }
