@@ -46,7 +46,9 @@ export async function recordHeartbeats(
       last_seen_at = greatest(last_seen_at, ${now}), is_offline = false,
       online_since = CASE WHEN is_offline OR online_since IS NULL THEN ${now} ELSE online_since END
     WHERE device_id = ANY(${deviceIds})`.execute(transaction);
-  const causeKeys = rows.filter(({ isOffline }) => isOffline).map(getCauseKey);
+  const causeKeys = rows
+    .filter(({ isOffline }) => isOffline)
+    .map(({ deviceId }) => getOfflineCauseKey(deviceId));
   await resolveAlerts(transaction, causeKeys, now);
   return new Set(rows.map(({ deviceId }) => deviceId));
 }
@@ -82,11 +84,11 @@ function toAlertRequest(device: OfflineDevice): AlertRequest {
     siteId,
     deviceId,
     severity: device.isLifeSupport ? 'critical' : 'warning',
-    causeKey: getCauseKey(device),
+    causeKey: getOfflineCauseKey(deviceId),
     details: { type: 'offline', deviceName, lastSeenAt: lastSeenAt.toISOString(), failSafe },
   };
 }
 
-function getCauseKey({ deviceId }: { deviceId: string }): string {
+export function getOfflineCauseKey(deviceId: string): string {
   return `offline:${deviceId}`;
 }
