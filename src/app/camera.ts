@@ -8,6 +8,8 @@ export interface QrScannerProps {
 
 export interface Camera {
   requestPermission(): Promise<PermissionStatus>;
+  /** Never shows a prompt. */
+  hasPermission(): Promise<boolean>;
   /** A camera preview that fills its parent. */
   QrScanner: ComponentType<QrScannerProps>;
 }

@@ -17,5 +17,6 @@ function QrScanner({ onScan }: QrScannerProps): ReactNode {
 export const expoCamera: Camera = {
   requestPermission: async () =>
     toPermissionStatus(await ExpoCamera.requestCameraPermissionsAsync()),
+  hasPermission: async () => (await ExpoCamera.getCameraPermissionsAsync()).granted,
   QrScanner,
 };

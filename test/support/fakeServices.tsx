@@ -28,11 +28,19 @@ export function createFakeServices(api, credentials): Services {
     tokenStore: createMemoryTokenStore(credentials),
     storage: createMemoryStorage(),
     network: api.network,
-    push: { register: async () => null, onMessage: () => () => undefined },
-    camera: { requestPermission: async () => 'denied', QrScanner: () => null },
+    push: {
+      register: async () => 'push-token',
+      getPermission: async () => 'granted',
+      onMessage: () => () => undefined,
+    },
+    camera: {
+      requestPermission: async () => 'denied',
+      hasPermission: async () => false,
+      QrScanner: () => null,
+    },
     contacts: { pickContact: async () => ({ status: 'cancelled' }) },
     locator: { getPosition: async () => ({ status: 'unavailable' }) },
-    fileExporter: { exportFile: jest.fn() },
+    fileExporter: { fetchStream: jest.fn(), createCsvFile: jest.fn() },
     haptics: { playToggle: jest.fn(), playStop: jest.fn() },
     DateTimeInput: ({ label, value, onChange }) => (
       <TextInput aria-label={label} value={value} onChangeText={onChange} />

@@ -16,6 +16,7 @@ interface ConfirmSheetProps extends PropsWithChildren {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  isDisabled?: boolean;
   isAvailableOffline?: boolean;
   /** The sheet is busy while this runs, calls `onClose` on success, and shows a rejection. */
   onConfirm: () => Promise<unknown> | void;
@@ -40,7 +41,7 @@ export function ConfirmSheet(props: ConfirmSheetProps): ReactNode {
             variant={props.isDestructive ? 'stop' : 'primary'}
             label={confirmLabel}
             isBusy={confirmation.isPending}
-            isDisabled={isBlocked}
+            isDisabled={isBlocked || props.isDisabled}
             onPress={() => confirmation.mutate(undefined, { onSuccess: () => onClose() })}
           />
           <Button variant="secondary" label={cancelLabel ?? t('common.cancel')} onPress={onClose} />

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDashboardQuery } from '../../../app/dashboard';
+import { useDeviceActions } from '../../../app/devices';
+import { ListCard } from '../../components/Card';
+import { getDeviceIcon } from '../../components/deviceIcons';
+import { ListRow } from '../../components/ListRow';
+import { QueryView } from '../../components/QueryView';
+import { SubmitButton } from '../../components/SubmitButton';
+import { Screen } from '../../components/Screen';
+import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
+import { useForm } from '../../hooks/useForm';
+import type { ScreenProps } from '../../navigation/stack';
+import { NameAndZoneFields, nameAndZoneSchema } from '../devices/NameAndZoneFields';
+
+export function NameDeviceScreen({ route, navigation }: ScreenProps<'NameDevice'>): ReactNode {
+  const { serial, kind } = route.params;
+  const { t } = useTranslation();
+  const query = useDashboardQuery();
+  const { claimDevice } = useDeviceActions();
+  const [firstZone, secondZone] = query.data?.zones ?? [];
+  const form = useForm({
+    initialValues: { name: '', zoneId: firstZone && !secondZone ? firstZone.id : '' },
+    validationSchema: nameAndZoneSchema,
+    fieldByProblemCode: { zone_not_found: 'zoneId' },
+    async onSubmit(values): Promise<void> {
+      const { id } = await claimDevice({ serial, ...nameAndZoneSchema.cast(values) });
+      allowLeaving();
+      // The first two steps leave the stack, since the serial cannot be claimed again.
+      navigation.popToTop();
+      navigation.navigate('ConnectDevice', { deviceId: id });
+    },
+  });
+  const { discardSheet, allowLeaving } = useDiscardPrompt(form.values.name !== '');
+  const kindLabel = t(`devices.kinds.${kind}`);
+
+  return (
+    <Screen
+      title={t('devices.add.title')}
+      subtitle={t('devices.add.step', { number: 2 })}
+      footer={<SubmitButton form={form} label={t('devices.add.submit')} />}
+    >
+      <ListCard>
+        <ListRow
+          icon={getDeviceIcon({ kind })}
+          hasIconTile
+          title={t('devices.add.recognised', { kind: kindLabel })}
+          subtitle={serial}
+        />
+      </ListCard>
+      <QueryView query={query}>
+        {({ zones }) => (
+          <NameAndZoneFields
+            form={form}
+            zones={zones}
+            namePlaceholder={t('devices.add.namePlaceholder', { kind: kindLabel })}
+          />
+        )}
+      </QueryView>
+      {discardSheet}
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+import type { Device } from '../../../app/dashboard';
+import { parseDecimal } from '../../../format/numbers';
+import { formatDuration } from '../../../format/time';
+import { Notice } from '../../components/Notice';
+import { SubmitButton } from '../../components/SubmitButton';
+import { Sheet } from '../../components/Sheet';
+import { SliderField } from '../../components/SliderField';
+import { useForm } from '../../hooks/useForm';
+import { createWholeNumberSchema } from './wholeNumberSchema';
+
+const SLIDER_RANGE = { min: 5, max: 240, step: 5 };
+const schema = object({ durationMin: createWholeNumberSchema({ min: 1, max: 720 }) });
+
+interface TimedRunSheetProps {
+  device: Device;
+  onStart: (durationMin: number) => void;
+  onClose: () => void;
+}
+
+export function TimedRunSheet({ device, onStart, onClose }: TimedRunSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { maxRunDurationMin } = device;
+  const form = useForm({
+    initialValues: { durationMin: '20' },
+    validationSchema: schema,
+    onSubmit: (values) => {
+      onClose();
+      onStart(schema.cast(values).durationMin);
+    },
+  });
+  const durationMin = parseDecimal(form.values.durationMin) ?? 0;
+
+  return (
+    <Sheet
+      title={t('devices.timedRun.title')}
+      subtitle={device.name}
+      onClose={onClose}
+      footer={<SubmitButton form={form} label={t('devices.timedRun.start')} />}
+    >
+      <SliderField
+        label={t('devices.timedRun.duration')}
+        suffix={t('devices.minutesUnit')}
+        hint={t('devices.timedRun.hint')}
+        isWholeNumber
+        {...SLIDER_RANGE}
+        {...form.bindField('durationMin')}
+      />
+      {maxRunDurationMin !== null && durationMin > maxRunDurationMin && (
+        <Notice
+          tone="warning"
+          message={t('devices.timedRun.cutShort', { duration: formatDuration(maxRunDurationMin) })}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Device } from '../../../app/dashboard';
+import { isRunning, needsAttention } from '../../../app/deviceState';
+import { Chip, ChipRow } from '../../components/Chip';
+import { SearchField } from '../../components/SearchField';
+import type { DeviceFilter, DeviceSelection } from './dashboardRows';
+
+/** Above this count the search field is always visible. */
+const LARGE_SITE_DEVICE_COUNT = 24;
+
+interface DashboardFiltersProps {
+  devices: Device[];
+  selection: DeviceSelection;
+  onChange: (selection: DeviceSelection) => void;
+}
+
+export function DashboardFilters(props: DashboardFiltersProps): ReactNode {
+  const { devices, selection, onChange } = props;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
+  const isLargeSite = devices.length > LARGE_SITE_DEVICE_COUNT;
+  const attentionCount = devices.filter(needsAttention).length;
+
+  function bindFilter(filter: DeviceFilter): { isSelected: boolean; onPress: () => void } {
+    const isSelected = selection.filter === filter;
+    return {
+      isSelected,
+      onPress: () => onChange({ ...selection, filter: isSelected ? null : filter }),
+    };
+  }
+
+  function toggleSearch(): void {
+    setIsSearchOpen(!isSearchOpen);
+    onChange({ ...selection, searchText: '' });
+  }
+
+  return (
+    <>
+      <ChipRow>
+        <Chip
+          icon="star"
+          iconColor="accent"
+          label={t('home.favourites')}
+          {...bindFilter('favourites')}
+        />
+        <Chip
+          icon="flash"
+          iconColor="accent"
+          label={t('home.running', { count: devices.filter(isRunning).length })}
+          {...bindFilter('running')}
+        />
+        <Chip
+          icon={attentionCount > 0 ? 'alert' : 'check-circle'}
+          iconColor={attentionCount > 0 ? 'warning' : 'ok'}
+          label={t('home.attention', { count: attentionCount })}
+          {...bindFilter('attention')}
+        />
+        {!isLargeSite && (
+          <Chip
+            icon="magnify"
+            label={t('common.search')}
+            isSelected={isSearchOpen}
+            onPress={toggleSearch}
+          />
+        )}
+        <Chip
+          icon="view-grid-outline"
+          label={t('zones.title')}
+          onPress={() => navigation.navigate('Zones')}
+        />
+      </ChipRow>
+      {(isLargeSite || isSearchOpen) && (
+        <SearchField
+          label={t('home.searchLabel')}
+          autoFocus={isSearchOpen}
+          value={selection.searchText}
+          onChangeText={(searchText) => onChange({ ...selection, searchText })}
+        />
+      )}
+    </>
+  );
+}

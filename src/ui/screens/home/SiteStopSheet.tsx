@@ -1,0 +1,76 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSiteStop } from '../../../app/commands';
+import { useIsOffline } from '../../../app/connectivity';
+import { useSite } from '../../../app/currentSite';
+import type { Device } from '../../../app/dashboard';
+import { formatDeviceNames } from '../../../format/deviceNames';
+import { getErrorMessage } from '../../../i18n/errorMessages';
+import { Button } from '../../components/Button';
+import { ErrorText } from '../../components/ErrorText';
+import { Notice } from '../../components/Notice';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { spacing } from '../../theme/tokens';
+import { EmergencyStopButton } from '../devices/EmergencyStopButton';
+
+interface SiteStopSheetProps {
+  outputs: Device[];
+  onClose: () => void;
+}
+
+export function SiteStopSheet({ outputs, onClose }: SiteStopSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const site = useSite();
+  const isOffline = useIsOffline();
+  const stop = useMutation({ mutationFn: useSiteStop().stopSite, onSuccess: onClose });
+  const lifeSupportOutputs = outputs.filter((device) => device.isLifeSupport);
+  const hasLifeSupport = lifeSupportOutputs.length > 0;
+  const canSpareLifeSupport = hasLifeSupport && lifeSupportOutputs.length < outputs.length;
+  const errorMessage = isOffline ? t('home.stop.unreachable') : getErrorMessage(stop.error);
+
+  function renderStopButton(label: string, includeLifeSupport: boolean): ReactNode {
+    return (
+      <EmergencyStopButton
+        label={label}
+        isBusy={stop.isPending && stop.variables.includeLifeSupport === includeLifeSupport}
+        onPress={() => stop.mutate({ includeLifeSupport })}
+      />
+    );
+  }
+
+  return (
+    <Sheet
+      title={t('home.stop.title')}
+      onClose={onClose}
+      footer={
+        <>
+          <ErrorText message={stop.isError ? errorMessage : undefined} />
+          {renderStopButton(t('home.stop.everything'), true)}
+          {canSpareLifeSupport &&
+            !isOffline &&
+            renderStopButton(t('home.stop.exceptLifeSupport'), false)}
+          <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
+        </>
+      }
+    >
+      <Text color="textSecondary" style={styles.message}>
+        {t('home.stop.message', { siteName: site.name })}
+      </Text>
+      {hasLifeSupport && (
+        <Notice
+          tone="warning"
+          icon="heart-pulse"
+          title={t('home.stop.lifeSupportTitle')}
+          message={t('home.stop.lifeSupportMessage', {
+            names: formatDeviceNames(lifeSupportOutputs),
+          })}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ message: { paddingHorizontal: spacing.xs } });
