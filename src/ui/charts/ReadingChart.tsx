@@ -9,6 +9,7 @@ import type { Metric } from '../../protocol/types';
 import { useTheme } from '../theme/theme';
 import { ChartFrame } from './ChartFrame';
 import { ChartLabel } from './ChartLabel';
+import type { Plot } from './plot';
 import { ReadingSeries } from './ReadingSeries';
 import { splitIntoSegments } from './series';
 import { getTimeTicks, getValueTicks, type Domain } from './ticks';
@@ -34,6 +35,8 @@ interface ReadingChartProps {
   chart: Chart;
   range: ChartRange;
   thresholds: ChartThreshold[] | undefined;
+  /** Drawn over the readings. The vertical axis includes `value`, which is in API units. */
+  overlay?: { value: number; draw: (plot: Plot) => ReactNode };
 }
 
 /** Memoised, because the device screen renders far more often than its chart changes. */
@@ -41,6 +44,7 @@ export const ReadingChart = memo(function ReadingChart({
   chart,
   range,
   thresholds,
+  overlay,
 }: ReadingChartProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -54,7 +58,9 @@ export const ReadingChart = memo(function ReadingChart({
   const segments = splitIntoSegments(points, convertValue);
   const min = Math.min(...points.map((point) => point.min));
   const max = Math.max(...points.map((point) => point.max));
-  const values = [min, max, ...limits.map(({ value }) => value)].map(convertValue);
+  const values = [min, max, ...limits.map(({ value }) => value), overlay?.value ?? min].map(
+    convertValue,
+  );
   const xDomain: Domain = [Date.parse(chart.startAt), Date.parse(chart.endAt)];
 
   function formatPoint(index: number): string {
@@ -86,6 +92,7 @@ export const ReadingChart = memo(function ReadingChart({
       {(plot) => (
         <>
           <ReadingSeries plot={plot} segments={segments} />
+          {overlay?.draw(plot)}
           {limits.map(({ value, limitType, severity }, index) => (
             <G key={index} transform={`translate(0 ${plot.toY(convertValue(value))})`}>
               <Line
