@@ -1,0 +1,69 @@
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import type { Routine, RoutineDefinition, RoutineRun } from '../protocol/routineTypes';
+import type { BodyOf } from '../protocol/types';
+import { useSite } from './currentSite';
+import { persistedQuery, usePolling } from './queryOptions';
+import { useApi } from './session';
+
+export type PauseDays = BodyOf<'post', '/routines/{id}/pause'>['days'];
+
+export function getRoutinesKey(siteId: string): string[] {
+  return ['routines', siteId];
+}
+
+export function useRoutinesQuery(): UseQueryResult<Routine[]> {
+  const api = useApi();
+  const siteId = useSite().id;
+  return useQuery({
+    queryKey: [...getRoutinesKey(siteId), 'list'],
+    queryFn: async ({ signal }) =>
+      (await api.get('/routines', { query: { siteId }, signal })).items,
+    ...usePolling(),
+    ...persistedQuery,
+  });
+}
+
+/** Not cached between screens, so that a draft never starts from an outdated routine. */
+export function useRoutineQuery(id: string): UseQueryResult<Routine> {
+  const api = useApi();
+  return useQuery({
+    queryKey: [...getRoutinesKey(useSite().id), id],
+    queryFn: ({ signal }) => api.get('/routines/{id}', { path: { id }, signal }),
+    gcTime: 0,
+  });
+}
+
+interface RoutineRequests {
+  createRoutine: (definition: RoutineDefinition) => Promise<Routine>;
+  updateRoutine: (id: string, changes: BodyOf<'patch', '/routines/{id}'>) => Promise<Routine>;
+  pauseRoutine: (id: string, days: PauseDays) => Promise<Routine>;
+  resumeRoutine: (id: string) => Promise<Routine>;
+  deleteRoutine: (id: string) => Promise<void>;
+  runRoutine: (id: string) => Promise<RoutineRun>;
+  stopRun: (runId: string) => Promise<RoutineRun>;
+}
+
+/** Each request resolves once the site's routine queries show its effect. */
+export function useRoutineRequests(): RoutineRequests {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const siteId = useSite().id;
+
+  async function refreshAfter<Result>(request: Promise<Result>): Promise<Result> {
+    const result = await request;
+    await queryClient.invalidateQueries({ queryKey: getRoutinesKey(siteId), refetchType: 'all' });
+    return result;
+  }
+
+  return {
+    createRoutine: (definition) =>
+      refreshAfter(api.post('/routines', { body: { ...definition, siteId, enabled: true } })),
+    updateRoutine: (id, body) => refreshAfter(api.patch('/routines/{id}', { path: { id }, body })),
+    pauseRoutine: (id, days) =>
+      refreshAfter(api.post('/routines/{id}/pause', { path: { id }, body: { days } })),
+    resumeRoutine: (id) => refreshAfter(api.post('/routines/{id}/resume', { path: { id } })),
+    deleteRoutine: (id) => refreshAfter(api.delete('/routines/{id}', { path: { id } })),
+    runRoutine: (id) => refreshAfter(api.post('/routines/{id}/run', { path: { id } })),
+    stopRun: (id) => refreshAfter(api.post('/routine-runs/{id}/stop', { path: { id } })),
+  };
+}

@@ -1,0 +1,40 @@
+import { t } from 'i18next';
+import type { TriggerOf } from '../../protocol/routineTypes';
+import type { RoutineContext } from './context';
+
+type SensorTest = Omit<TriggerOf<'sensor'>, 'holdMin'>;
+
+export const operatorKeys = {
+  '<': 'below',
+  '>': 'above',
+  '=': 'equal',
+  crosses_below: 'fallsBelow',
+  crosses_above: 'risesAbove',
+} as const;
+
+/** "Soil moisture is below 25 %". `subject` defaults to the metric's label. */
+export function describeSensorTest(
+  { metrics }: RoutineContext,
+  test: SensorTest,
+  subject = metrics.getLabel(test.metric),
+): string {
+  return t(`routines.sensor.${operatorKeys[test.operator]}`, {
+    subject,
+    limit: metrics.formatLimit(test.metric, test.value),
+  });
+}
+
+/** "now 21.5 %". A stale reading is not presented as current. */
+export function describeCurrentReading(
+  context: RoutineContext,
+  { deviceId, metric }: Pick<SensorTest, 'deviceId' | 'metric'>,
+): string {
+  const reading = context.devicesById
+    .get(deviceId)
+    ?.latestReadings.find((candidate) => candidate.metric === metric);
+  if (!reading) return t('routines.sensor.noReading');
+  const value = context.metrics.formatReading(metric, reading.value);
+  return reading.isStale
+    ? t('routines.sensor.staleReading', { value, time: context.time.formatMoment(reading.at) })
+    : t('routines.sensor.currentReading', { value });
+}

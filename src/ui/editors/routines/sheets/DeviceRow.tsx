@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRoutineContext } from '../../../../app/routineContext';
+import { getDeviceIcon } from '../../../components/deviceIcons';
+import { ListRow } from '../../../components/ListRow';
+
+interface DeviceRowProps {
+  label: string;
+  deviceId: string;
+  error?: string;
+  onPress: () => void;
+}
+
+/** Shows the chosen device and opens the device list. */
+export function DeviceRow({ label, deviceId, error, onPress }: DeviceRowProps): ReactNode {
+  const { t } = useTranslation();
+  const device = useRoutineContext().devicesById.get(deviceId);
+  return (
+    <ListRow
+      hasIconTile
+      icon={device ? getDeviceIcon(device) : 'help'}
+      title={device?.name ?? t('routines.fields.chooseDevice')}
+      subtitle={device ? `${label} · ${device.zoneName}` : label}
+      error={error}
+      onPress={onPress}
+    />
+  );
+}

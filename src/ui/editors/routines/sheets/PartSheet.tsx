@@ -1,0 +1,80 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { ListCard } from '../../../components/Card';
+import { ListRow } from '../../../components/ListRow';
+import { Sheet } from '../../../components/Sheet';
+import { DevicePickerList, type DeviceChoice } from './DevicePickerList';
+
+/** The ways out of a sheet that edits one part of a routine: a trigger, condition or action. */
+export interface PartSheetExits {
+  onClose: () => void;
+  /** Returns to the list of types. */
+  onChangeType?: () => void;
+  onRemove?: () => void;
+}
+
+export interface PartSheetProps<Part> {
+  /** Undefined for a new part. */
+  part: Part | undefined;
+  onDone: (part: Part) => void;
+  exits: PartSheetExits;
+}
+
+interface FrameProps extends PropsWithChildren {
+  title: string;
+  form: { dirty: boolean; submit: () => void };
+  exits: PartSheetExits;
+  /** While set, the sheet shows this device list instead of its fields. */
+  deviceChoice?: DeviceChoice | null;
+  onDeviceChoiceEnd?: () => void;
+}
+
+export function PartSheet(props: FrameProps): ReactNode {
+  const { title, form, exits, deviceChoice, onDeviceChoiceEnd, children } = props;
+  const { t } = useTranslation();
+  const closeProps = { onClose: exits.onClose, isDirty: form.dirty };
+
+  if (deviceChoice) {
+    return (
+      <Sheet {...closeProps} title={deviceChoice.title} onBack={onDeviceChoiceEnd} isFullHeight>
+        <DevicePickerList
+          {...deviceChoice}
+          onSelect={(device) => {
+            deviceChoice.onSelect(device);
+            onDeviceChoiceEnd?.();
+          }}
+        />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet
+      {...closeProps}
+      title={title}
+      footer={<Button label={t('common.done')} onPress={form.submit} />}
+    >
+      {children}
+      {exits.onChangeType || exits.onRemove ? (
+        <ListCard>
+          {exits.onChangeType && (
+            <ListRow
+              tone="action"
+              icon="swap-horizontal"
+              title={t('routines.editor.changeType')}
+              onPress={exits.onChangeType}
+            />
+          )}
+          {exits.onRemove && (
+            <ListRow
+              tone="destructive"
+              icon="trash-can-outline"
+              title={t('routines.editor.removePart')}
+              onPress={exits.onRemove}
+            />
+          )}
+        </ListCard>
+      ) : null}
+    </Sheet>
+  );
+}

@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useRoutineContext } from '../../../app/routineContext';
+import { describeRun } from '../../../format/routines/runs';
+import { describeNextRun, getRoutineStatus } from '../../../format/routines/status';
+import { joinDetails } from '../../../format/routines/text';
+import type { Routine } from '../../../protocol/routineTypes';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useNow } from '../../hooks/useNow';
+import { spacing } from '../../theme/tokens';
+import { getRunIcon, statusIcons, type StatusIcon } from './statusIcons';
+
+const NO_RUN_ICON: StatusIcon = { name: 'circle-outline', color: 'textSecondary' };
+
+/** The last run, and the next one or what the routine waits for. Opens the run log. */
+export function RoutineCardFooter({ routine }: { routine: Routine }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const context = useRoutineContext();
+  const nowMs = useNow(60_000);
+  const { id, name, lastRun, nextRunAt } = routine;
+  const lastRunText = lastRun ? describeRun(context, lastRun) : t('routines.neverRan');
+  const status = getRoutineStatus(context, routine);
+  const nextRunText = nextRunAt && !status ? describeNextRun(context, nextRunAt, nowMs) : null;
+  const summary = joinDetails(lastRunText, nextRunText, status?.text);
+
+  return (
+    <Touchable
+      aria-label={t('routines.log.open', { name, summary })}
+      onPress={() => navigation.navigate('RoutineRuns', { routineId: id })}
+      style={styles.footer}
+    >
+      <View style={styles.lines}>
+        <View style={styles.line}>
+          <Icon {...(lastRun ? getRunIcon(lastRun) : NO_RUN_ICON)} size={18} />
+          <Text variant="caption" style={styles.text}>
+            {lastRunText}
+          </Text>
+          {nextRunText ? (
+            <Text variant="caption" color="textSecondary" align="right" style={styles.nextRun}>
+              {nextRunText}
+            </Text>
+          ) : null}
+        </View>
+        {status && (
+          <View style={styles.line}>
+            <Icon {...statusIcons[status.type]} size={18} />
+            <Text variant="caption" color={statusIcons[status.type].color} style={styles.text}>
+              {status.text}
+            </Text>
+          </View>
+        )}
+      </View>
+      <Icon name="chevron-right" size={18} color="textSecondary" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingVertical: 10 },
+  lines: { flex: 1, gap: 6 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  text: { flex: 1 },
+  nextRun: { maxWidth: '35%' },
+});

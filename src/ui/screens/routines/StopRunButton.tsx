@@ -1,0 +1,43 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '../../../app/connectivity';
+import { usePermissions } from '../../../app/currentSite';
+import { useRoutineRequests } from '../../../app/routines';
+import { useServices } from '../../../app/services';
+import { getErrorMessage } from '../../../i18n/errorMessages';
+import type { RoutineRun } from '../../../protocol/routineTypes';
+import { Button } from '../../components/Button';
+import { ErrorText } from '../../components/ErrorText';
+
+export function isSequenceRunning(run: RoutineRun): boolean {
+  return run.result === null && run.actions.some(({ type }) => type === 'sequence');
+}
+
+/** Ends a run's valve sequence in one tap. Renders nothing for a Viewer. */
+export function StopRunButton(props: { runId: string; routineName?: string }): ReactNode {
+  const { runId, routineName: name } = props;
+  const { t } = useTranslation();
+  const { haptics } = useServices();
+  const { canControl } = usePermissions();
+  const isOffline = useIsOffline();
+  const stop = useMutation({ mutationFn: useRoutineRequests().stopRun });
+  if (!canControl) return null;
+  return (
+    <>
+      <ErrorText message={stop.isError ? getErrorMessage(stop.error) : undefined} />
+      <Button
+        variant="stop"
+        icon="stop"
+        label={t('routines.progress.stop')}
+        accessibleLabel={name && t('routines.progress.stopRoutine', { name })}
+        isBusy={stop.isPending}
+        isDisabled={isOffline}
+        onPress={() => {
+          haptics.playStop();
+          stop.mutate(runId);
+        }}
+      />
+    </>
+  );
+}
