@@ -67,6 +67,7 @@ async function runUntilSignal(): Promise<void> {
   await once(httpServer.close(), 'close');
   await server.stop();
   services.mailer.close();
+  services.logger.info('Shutdown complete');
 }
 
 try {
