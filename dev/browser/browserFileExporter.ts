@@ -1,12 +1,20 @@
 import type { FileExporter } from '../../src/app/fileExporter';
 
+/** Collects the file in memory, and saves it as a download in place of the share sheet. */
 export const browserFileExporter: FileExporter = {
-  async exportFile({ url, headers }, fileName, signal) {
-    const response = await fetch(url, { headers, signal });
-    if (!response.ok) throw new Error(`GET ${url} answered ${response.status}`);
-    const link = document.createElement('a');
-    link.href = URL.createObjectURL(await response.blob());
-    link.download = fileName;
-    link.click();
+  fetchStream: ({ url, headers }, signal) => fetch(url, { headers, signal }),
+
+  createCsvFile(fileName) {
+    const chunks: BlobPart[] = [];
+    return {
+      append: (bytes) => void chunks.push(bytes),
+      async share() {
+        const link = document.createElement('a');
+        link.href = URL.createObjectURL(new Blob(chunks, { type: 'text/csv' }));
+        link.download = fileName;
+        link.click();
+      },
+      discard: () => void chunks.splice(0),
+    };
   },
 };

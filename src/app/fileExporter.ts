@@ -1,6 +1,14 @@
 import type { AuthorizedRequest } from '../protocol/apiClient';
 
+export interface ExportFile {
+  append(bytes: Uint8Array<ArrayBuffer>): void;
+  /** Opens the share sheet. */
+  share(): Promise<void>;
+  discard(): void;
+}
+
 export interface FileExporter {
-  /** Downloads the response to a file and opens the share sheet once the file is complete. */
-  exportFile(request: AuthorizedRequest, fileName: string, signal: AbortSignal): Promise<void>;
+  /** A fetch whose response body is a stream, which axios cannot give on a phone. */
+  fetchStream(request: AuthorizedRequest, signal: AbortSignal): Promise<Response>;
+  createCsvFile(fileName: string): ExportFile;
 }

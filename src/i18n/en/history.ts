@@ -40,7 +40,6 @@ export const history = {
     to: 'To',
     range: '{{from}} to {{to}}',
     apply: 'Show these days',
-    incomplete: 'Choose a day',
     retention: 'History is kept for 365 days.',
   },
   empty: {
@@ -50,6 +49,7 @@ export const history = {
     noTypesTitle: 'Choose what to show',
     noTypesMessage: 'Pick readings, commands or alerts above.',
   },
+  loadMore: 'Show older',
   loadMoreFailed: "Couldn't load more. Tap to try again.",
   actions: {
     on: 'Switch on',
@@ -76,9 +76,8 @@ export const history = {
   },
   export: {
     title: 'Export to CSV',
-    start: 'Export',
-    device: 'Device',
-    contents: 'Includes',
+    open: 'Export',
+    start: 'Export and share',
     note: 'Opens in any spreadsheet. Values are in your units, and times are in {{timeZone}} time.',
     preparing: 'Preparing the file…',
     progress_one: '1 row so far',

@@ -80,12 +80,16 @@ interface SwitchRowProps extends RowContentProps {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
   isBusy?: boolean;
+  /** Replaces the texts for screen readers, where several rows share one title. */
+  accessibleLabel?: string;
 }
 
-export function SwitchRow({ isOn, onChange, isBusy, ...content }: SwitchRowProps): ReactNode {
+export function SwitchRow(props: SwitchRowProps): ReactNode {
+  const { isOn, onChange, isBusy, accessibleLabel, ...content } = props;
   return (
     <Touchable
       role="switch"
+      aria-label={accessibleLabel}
       aria-checked={isOn}
       disabled={content.isDisabled || isBusy}
       onPress={() => onChange(!isOn)}

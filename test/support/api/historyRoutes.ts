@@ -55,6 +55,8 @@ export function createHistoryRoutes(state): FakeRoutes {
       endAt: new Date().toISOString(),
       points: state.chartPoints,
     }),
+    'PUT /account/push-token': () => undefined,
+    'POST /account/test-alert': () => ({ push: 'sent', email: 'sent' }),
     'GET /devices/{id}/run-time': () => state.runTime,
     'GET /sites/{id}/history': ({ query }) => getPage(listLogEntries(query), query),
     'GET /devices/{id}/history': ({ path, query }) =>
