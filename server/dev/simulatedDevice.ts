@@ -29,7 +29,7 @@ export interface SimulatedDeviceOptions extends DeviceIdentity {
 export interface SimulatedDevice {
   serial: string;
   getOutputState(): OutputState;
-  getState(): FirmwareState & DeviceSwitches & { forcedReadings: Readings };
+  getState(): FirmwareState & DeviceSwitches & { readings: Readings; forcedReadings: Readings };
   /** Every message that arrived on /cmd, oldest first, whether or not it was executed. */
   getReceivedCommands(): DeviceCommand[];
   /** Applies the run timers at the clock's time, then publishes telemetry if a report is due. */
@@ -97,9 +97,11 @@ export async function startSimulatedDevice(
     void updateState(result.state);
   }
 
-  async function publishTelemetry(
-    readings: Readings = { ...readSensors?.(state.outputState), ...forcedReadings },
-  ): Promise<void> {
+  function getReadings(): Readings {
+    return { ...readSensors?.(state.outputState), ...forcedReadings };
+  }
+
+  async function publishTelemetry(readings = getReadings()): Promise<void> {
     if (switches.isSilent) return;
     lastReportMs = getNowMs();
     await link.publish('telemetry', { serial, ts: Math.floor(lastReportMs / 1000), readings });
@@ -109,7 +111,7 @@ export async function startSimulatedDevice(
   return {
     serial,
     getOutputState: () => state.outputState,
-    getState: () => ({ ...state, ...switches, forcedReadings }),
+    getState: () => ({ ...state, ...switches, readings: getReadings(), forcedReadings }),
     getReceivedCommands: () => [...receivedCommands],
     async tick(): Promise<void> {
       await updateState(firmware.applyTimers(state, getNowMs()));
