@@ -44,9 +44,9 @@ async function createMissingPartitions(
 async function applyBatch(
   transaction: Transaction,
   batch: TelemetryBatch,
-  dependencies: TelemetryDependencies,
+  { clock, logger, metrics }: TelemetryDependencies,
 ): Promise<void> {
-  const now = dependencies.clock.now();
+  const now = clock.now();
   const existingDeviceIds = await recordHeartbeats(transaction, batch.deviceIds, now);
   const appliedReadings = await findStoredReadings(
     transaction,
@@ -62,24 +62,27 @@ async function applyBatch(
   const currentReadings = await advanceLatestReadings(transaction, readings);
   const lockouts = await evaluateThresholds(transaction, currentReadings, now);
   await enforceLockouts(transaction, lockouts, now);
-  await runIsolated(transaction, dependencies, () =>
-    evaluateSensorTriggers(transaction, currentReadings, now),
-  );
+  for (const { error, routineId } of await evaluateRoutines(transaction, currentReadings, now)) {
+    metrics.failedTasks.inc({ task: 'evaluate_sensor_triggers' });
+    logger.error(
+      { err: error, routineId },
+      'Sensor trigger failed; the batch is stored without it',
+    );
+  }
 }
 
 /** A failing routine must not undo the batch's readings, alerts and fail-safe stops. */
-async function runIsolated(
+async function evaluateRoutines(
   transaction: Transaction,
-  { logger, metrics }: TelemetryDependencies,
-  evaluateRoutines: () => Promise<void>,
-): Promise<void> {
+  readings: IncomingReading[],
+  now: Date,
+): Promise<{ error: unknown; routineId?: string }[]> {
   await sql`SAVEPOINT before_routines`.execute(transaction);
   try {
-    await evaluateRoutines();
+    return await evaluateSensorTriggers(transaction, readings, now);
   } catch (error) {
     if (isTransientDatabaseError(error)) throw error;
     await sql`ROLLBACK TO SAVEPOINT before_routines`.execute(transaction);
-    metrics.failedTasks.inc({ task: 'evaluate_sensor_triggers' });
-    logger.error({ err: error }, 'Sensor triggers failed; the batch is stored without them');
+    return [{ error }];
   }
 }
