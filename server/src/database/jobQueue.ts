@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Database } from './database.js';
 
 export interface JobRequest {
-  /** A key of the task list in `jobs/jobRunner.ts`. */
+  /** A task of one of the worker groups in `jobs/jobRunner.ts`. */
   taskName: string;
   payload: object;
   /** Real time, not clock time. */
@@ -11,8 +11,6 @@ export interface JobRequest {
   jobKey?: string;
   /** Jobs with a lower number run first. */
   priority?: number;
-  /** The jobs of one queue run one at a time. */
-  queueName?: string;
 }
 
 /** Enqueues graphile-worker jobs. Given a transaction, they exist only if it commits. */
@@ -20,12 +18,11 @@ export async function enqueueJobs(database: Database, requests: JobRequest[]): P
   if (requests.length === 0) return;
   await sql`
     SELECT graphile_worker.add_job(
-      job."taskName", job.payload, queue_name => job."queueName",
+      job."taskName", job.payload,
       run_at => now() + make_interval(secs => coalesce(job."delaySec", 0)),
       job_key => job."jobKey", priority => job.priority, job_key_mode => 'preserve_run_at'
     )
     FROM json_to_recordset(${JSON.stringify(requests)}) AS job(
-      "taskName" text, payload json, "delaySec" double precision, "jobKey" text, priority integer,
-      "queueName" text
+      "taskName" text, payload json, "delaySec" double precision, "jobKey" text, priority integer
     )`.execute(database);
 }

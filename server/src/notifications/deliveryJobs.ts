@@ -4,11 +4,6 @@ import type { Database } from '../database/database.js';
 import { enqueueJobs, type JobRequest } from '../database/jobQueue.js';
 import { idSchema } from '../http/schemas.js';
 
-/**
- * A queue runs one job at a time. Together these occupy at most 8 of the job runner's 10 workers,
- * so a mail server or relay that hangs cannot hold up the other.
- */
-const QUEUE_COUNTS = { mail: 3, push: 5 };
 const MAX_RETRY_DELAY_SEC = 60;
 /** About a day. */
 const MAX_ATTEMPT_COUNT = 1440;
@@ -16,9 +11,9 @@ const MAX_ATTEMPT_COUNT = 1440;
 const MAX_REPEAT_ATTEMPT_COUNT = 13;
 
 const commonFields = { membershipId: idSchema, failedAttemptCount: z.int().default(0) };
-const alertIdsSchema = z.array(idSchema);
+export const alertIdsSchema = z.array(idSchema);
 
-/** One message to one recipient. It holds no address, token or user id; those are read when it is sent. */
+/** One message to one recipient. Addresses and tokens are read when it is sent, never queued. */
 export const deliverySchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('invite_mail'), ...commonFields }),
   z.object({ type: z.literal('alert_mail'), alertIds: alertIdsSchema, ...commonFields }),
@@ -41,7 +36,7 @@ export async function enqueueDeliveries(
   await enqueueJobs(database, deliveries.map(toJob));
 }
 
-/** Returns undefined when `delivery` is given up. The queue's own backoff grows to hours, too slow for an alarm. */
+/** Undefined once `delivery` is abandoned. The queue's own backoff would grow to hours. */
 export function getRetryDelaySec(delivery: Delivery): number | undefined {
   const isRepeat = delivery.type === 'alert_push' && delivery.isRepeat;
   const maxAttemptCount = isRepeat ? MAX_REPEAT_ATTEMPT_COUNT : MAX_ATTEMPT_COUNT;
@@ -65,12 +60,9 @@ export async function enqueueRetry(
 }
 
 function toJob(delivery: DeliveryRequest): JobRequest {
-  const transport = delivery.type === 'alert_push' ? 'push' : 'mail';
-  const queueIndex = parseInt(delivery.membershipId.slice(0, 4), 16) % QUEUE_COUNTS[transport];
   return {
-    taskName: 'send_delivery',
+    taskName: delivery.type === 'alert_push' ? 'send_push' : 'send_mail',
     payload: delivery,
-    queueName: `${transport}_${queueIndex}`,
     // Invites yield to alerts.
     priority: delivery.type === 'invite_mail' ? 1 : 0,
   };
