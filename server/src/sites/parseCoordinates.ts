@@ -8,11 +8,13 @@ const COORDINATES = new RegExp(
   String.raw`^\(?${ANGLE}\s*([NS])?\s*[,;\s]\s*${ANGLE}\s*([EW])?\)?$`,
   'i',
 );
+/** `52,52` is a latitude with a decimal comma, and not the position 52 N 52 E. */
+const SINGLE_NUMBER = /^\s*[-−+]?\d+,\d+\s*$/;
 
 /** Reads `52.52, -13.4`, `52,52 -13,4`, `52.52 N 13.4 W` or `52°31'12"N 13°24'W`; latitude first. */
 export function parseCoordinates(text: string): Coordinates | undefined {
   const groups = COORDINATES.exec(text.trim())?.slice(1);
-  if (!groups) return undefined;
+  if (!groups || SINGLE_NUMBER.test(text)) return undefined;
   return coordinatesSchema.safeParse({
     lat: toDegrees(groups.slice(0, 5)),
     lon: toDegrees(groups.slice(5)),
