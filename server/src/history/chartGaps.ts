@@ -3,6 +3,13 @@ import { MISSED_HEARTBEAT_LIMIT } from '../devices/freshness.js';
 /** No device is expected to report less often than this. */
 const MAX_REPORT_INTERVAL_SEC = 3600;
 
+/** The other two members of each run of three silences that contains a given one. */
+const NEIGHBOR_OFFSETS = [
+  [-2, -1],
+  [-1, 1],
+  [1, 2],
+];
+
 /** The span of a chart bucket that holds readings, in epoch seconds. */
 export interface CoveredSpan {
   firstSec: number;
@@ -23,11 +30,16 @@ export function findGaps(
   });
   return silencesSec.map((silenceSec, index) => {
     if (silenceSec === undefined || silenceSec < bucketSec) return false;
-    const adjacentSec = [silencesSec[index - 1], silencesSec[index + 1]].filter(
-      (seconds) => seconds !== undefined,
-    );
-    const observedSec =
-      adjacentSec.length > 0 ? Math.min(...adjacentSec, MAX_REPORT_INTERVAL_SEC) : 0;
+    const observedSec = Math.min(estimateIntervalSec(silencesSec, index), MAX_REPORT_INTERVAL_SEC);
     return silenceSec > MISSED_HEARTBEAT_LIMIT * Math.max(heartbeatSec, observedSec);
   });
+}
+
+/** The longest interval that two neighbors of the silence at `index` both reach. */
+function estimateIntervalSec(silencesSec: (number | undefined)[], index: number): number {
+  const intervalsSec = NEIGHBOR_OFFSETS.map((offsets) => {
+    const neighborsSec = offsets.flatMap((offset) => silencesSec[index + offset] ?? []);
+    return neighborsSec.length > 0 ? Math.min(...neighborsSec) : 0;
+  });
+  return Math.max(...intervalsSec);
 }

@@ -45,13 +45,13 @@ export async function listReadingEntries(
     SELECT device_id, device_name, sequence_number, at,
       json_agg(
         json_build_object('metric', metric, 'value', value)
-        ORDER BY array_position(${METRICS}::text[], metric)
+        ORDER BY array_position(${METRICS}::text[], metric), value
       ) AS readings
     FROM series JOIN newest_devices USING (device_id), LATERAL (
-      SELECT at, value FROM readings
+      SELECT at, array_agg(value) AS stored_values FROM readings
       WHERE ${isCandidate} AND at >= (SELECT oldest_at FROM lower_bound)
-      ORDER BY at DESC LIMIT ${limit}
-    ) AS candidates
+      GROUP BY at ORDER BY at DESC LIMIT ${limit}
+    ) AS candidates, unnest(stored_values) AS value
     GROUP BY at, sequence_number, device_id, device_name
     ORDER BY at DESC, sequence_number DESC LIMIT ${limit}`.execute(database);
   return rows.map((row) => ({

@@ -1,5 +1,7 @@
 import { sql } from 'kysely';
 import { addDays } from '../clock.js';
+import { estimateRunEnd } from '../commands/outputPeriods.js';
+import { getOutputs } from '../commands/outputQueries.js';
 import type { Database } from '../database/database.js';
 import type { RunTime } from './schemas.js';
 import { getDayStart, getLocalDate, type TimeRange } from './timeRange.js';
@@ -15,7 +17,8 @@ export async function getRunTime(
   { deviceId, range, timezone }: { deviceId: string; range: TimeRange; timezone: string },
   now: Date,
 ): Promise<RunTime> {
-  const openPeriodEnd = now;
+  const output = (await getOutputs(database, [deviceId])).get(deviceId);
+  const openPeriodEnd = output ? estimateRunEnd(output, now) : now;
   const listPeriods = ({ start, end }: TimeRange): Promise<Period[]> =>
     database
       .selectFrom('outputPeriods')
