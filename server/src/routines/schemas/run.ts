@@ -135,8 +135,10 @@ export type OutcomeReason = z.infer<typeof outcomeReasonSchema>;
 export type Outcome = Pick<CommandActionRecord, 'status' | 'reason'>;
 export type CommandActionRecord = z.infer<typeof commandOutcomeSchema>;
 
-/** A step as stored. The API omits the command ids. */
+/** A step as stored. The API omits the fields below. */
 export interface StepRecord extends z.infer<typeof stepOutcomeSchema> {
+  /** From when the sequence asks the valve to open until it no longer needs it open. */
+  isOpen: boolean;
   startCommandId: string | null;
   stopCommandId: string | null;
 }
@@ -148,7 +150,8 @@ export interface SequenceRecord extends z.infer<typeof sequenceOutcomeSchema> {
   /** The step whose valve was opened last; -1 before the first. */
   stepIndex: number;
   pumpStartCommandId: string | null;
-  pumpStopCommandId: string | null;
+  /** The pump's newest command as the sequence knows it. Any other one is an interruption. */
+  pumpLastCommandId: string | null;
 }
 
 export type ActionRecord =
