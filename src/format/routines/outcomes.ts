@@ -67,8 +67,9 @@ export function summarizeOutcome(context: RoutineContext, outcome: ActionOutcome
 export function describeFailure(outcome: ActionOutcome): string | undefined {
   if (outcome.status === 'ok' || outcome.type === 'notify') return undefined;
   if (outcome.type === 'command') return describeReason(outcome, outcome.deviceName);
+  const failedStep = outcome.steps.find(({ status }) => status !== 'ok');
   return (
     describeReason(outcome, outcome.reasonDeviceName) ??
-    outcome.steps.map((step) => describeReason(step, step.deviceName)).find(Boolean)
+    (failedStep && describeReason(failedStep, failedStep.deviceName))
   );
 }

@@ -26,6 +26,8 @@ export const common = {
   allowAccess: 'Allow access',
   invalidNumber: 'Enter a number, such as 21.5',
   tooLong: 'Use {{max}} characters or fewer',
+  outOfRange: 'Enter a number from {{min}} to {{max}}',
+  notWholeNumber: 'Enter a whole number',
   invalidValue: 'Check this value',
   unexpectedError: 'Something went wrong. Try again.',
   crashTitle: 'Something went wrong',

@@ -35,6 +35,7 @@ export const editor = {
   pauseEnd: 'Until {{time}}',
   resume: 'Resume now',
   delete: 'Delete routine',
+  confirmDelete: 'Delete',
   deleteTitle: 'Delete “{{name}}”?',
   deleteMessage:
     "It won't run again, and its run log goes too. Valves running in turn are stopped; any other device stays as it is.",
@@ -62,8 +63,6 @@ export const fields = {
   offlineDevice: '{{zone}} · Offline',
   noDevices: 'This site has no device for this yet.',
   deviceRequired: 'Choose a device',
-  outOfRange: 'Enter a number from {{min}} to {{max}}',
-  notWhole: 'Enter a whole number',
   minuteUnit: 'min',
   hourUnit: 'h',
   days: 'Days',

@@ -6,8 +6,8 @@ import { formatDuration } from '../../../format/time';
 import { ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { useForm } from '../../hooks/useForm';
+import { createWholeNumberSchema, readNumber } from '../numberFields';
 import { MAX_COOLDOWN_MIN } from './limits';
-import { createWholeNumberSchema, readNumber } from './sheets/fieldSchemas';
 import { MinutesField } from './sheets/MinutesField';
 import { PartSheet } from './sheets/PartSheet';
 

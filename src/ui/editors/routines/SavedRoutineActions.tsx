@@ -74,7 +74,7 @@ export function SavedRoutineActions({ routine, onDeleted }: SavedRoutineActionsP
           isDestructive
           title={t('routines.editor.deleteTitle', { name })}
           message={t('routines.editor.deleteMessage')}
-          confirmLabel={t('routines.editor.delete')}
+          confirmLabel={t('routines.editor.confirmDelete')}
           onConfirm={async () => {
             await deleteRoutine(id);
             showToast(t('routines.editor.deleted', { name }));

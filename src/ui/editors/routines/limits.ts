@@ -3,7 +3,6 @@ export const MAX_ACTION_COUNT = 20;
 export const MAX_STEP_COUNT = 24;
 export const MAX_NAME_LENGTH = 60;
 export const MAX_COOLDOWN_MIN = 7 * 24 * 60;
-export const MAX_DURATION_MIN = 720;
 export const MAX_FORECAST_WINDOW_HOURS = 48;
 export const MAX_FORECAST_TEMP_C = 70;
 export const MAX_HOLD_MIN = 1440;

@@ -2,11 +2,14 @@ import type { ZonedDevice } from '../../../format/routines/context';
 import type { Action } from '../../../protocol/routineTypes';
 import { MAX_STEP_COUNT } from './limits';
 
-/** The minutes by which a valve of a pumped sequence may stay open beyond its step. */
-const VALVE_OVERLAP_MIN = 2;
-
-export function listOutputs(devices: ZonedDevice[], kind: ZonedDevice['kind']): ZonedDevice[] {
-  return devices.filter((device) => device.hasOutput && device.kind === kind);
+/** Leaves out life support, which the end of a timed run would switch off. */
+export function listTimeableOutputs(
+  devices: ZonedDevice[],
+  kind: ZonedDevice['kind'],
+): ZonedDevice[] {
+  return devices.filter(
+    (device) => device.hasOutput && device.kind === kind && !device.isLifeSupport,
+  );
 }
 
 /** Prefers a device that is online. */
@@ -27,8 +30,8 @@ export function filterByZone(devices: ZonedDevice[], zoneId: string | undefined)
   return devices.filter((device) => device.zoneId === zoneId);
 }
 
-function limitDuration(device: ZonedDevice, durationMin: number, marginMin = 0): number {
-  return Math.max(1, Math.min(durationMin, (device.maxRunDurationMin ?? Infinity) - marginMin));
+function limitDuration(device: ZonedDevice, durationMin: number): number {
+  return Math.min(durationMin, device.maxRunDurationMin ?? Infinity);
 }
 
 /** A timed run within the device's maximum run, or no action without a device. */
@@ -47,16 +50,18 @@ export function createWatering(
   zoneId: string | undefined,
   durationMin: number,
 ): Action[] {
-  const pumps = listOutputs(devices, 'pump');
-  const allValves = listOutputs(devices, 'valve');
+  const pumps = listTimeableOutputs(devices, 'pump');
+  const allValves = listTimeableOutputs(devices, 'valve');
   const valves = filterByZone(allValves, zoneId).slice(0, MAX_STEP_COUNT);
   const isSharedPumpUsable = pumps.length === 1 && (valves.length > 0 || allValves.length === 0);
   const pump =
     pickDevice(filterByZone(pumps, zoneId)) ?? (isSharedPumpUsable ? pumps[0] : undefined);
   if (valves.length === 0) return createTimedRun(pump, durationMin);
+  const pumpShareMin = Math.floor((pump?.maxRunDurationMin ?? Infinity) / valves.length);
+  const stepMin = Math.max(1, Math.min(durationMin, pumpShareMin));
   const steps = valves.map((valve) => ({
     deviceId: valve.id,
-    durationMin: limitDuration(valve, durationMin, VALVE_OVERLAP_MIN),
+    durationMin: limitDuration(valve, stepMin),
   }));
   return [{ type: 'sequence', ...(pump && { pumpDeviceId: pump.id }), steps }];
 }

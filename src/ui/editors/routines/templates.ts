@@ -10,7 +10,7 @@ import {
   createTimedRun,
   createWatering,
   filterByZone,
-  listOutputs,
+  listTimeableOutputs,
   pickDevice,
   pickSensor,
 } from './templateDevices';
@@ -34,7 +34,7 @@ function listSensors(devices: ZonedDevice[], metric: Metric): ZonedDevice[] {
 }
 
 function listWateringDevices(devices: ZonedDevice[]): ZonedDevice[] {
-  return [...listOutputs(devices, 'valve'), ...listOutputs(devices, 'pump')];
+  return [...listTimeableOutputs(devices, 'valve'), ...listTimeableOutputs(devices, 'pump')];
 }
 
 function createRainSkip({ units, hasForecasts }: TemplateInput): Condition[] {
@@ -70,7 +70,7 @@ function buildDawnIrrigation(input: TemplateInput): TemplateFields {
 }
 
 function buildFeedDaily({ devices }: TemplateInput): TemplateFields {
-  const feeder = pickDevice(listOutputs(devices, 'feeder'));
+  const feeder = pickDevice(listTimeableOutputs(devices, 'feeder'));
   return {
     trigger: { type: 'time', weekdays: ALL_WEEKDAYS, localTime: '07:00' },
     actions: createTimedRun(feeder, 2),
@@ -78,11 +78,9 @@ function buildFeedDaily({ devices }: TemplateInput): TemplateFields {
   };
 }
 
-/** The heater is optional. A timed run would end by switching life support off, so that is left out. */
+/** Without a heater it still warns. */
 function buildFrostWatch({ devices, units, hasForecasts }: TemplateInput): TemplateFields {
-  const heater = pickDevice(
-    listOutputs(devices, 'heater').filter((device) => !device.isLifeSupport),
-  );
+  const heater = pickDevice(listTimeableOutputs(devices, 'heater'));
   const tempC = getFrostTempC(units);
   return {
     trigger: { type: 'forecast_temperature', forecastWindowHours: 3, operator: '<', tempC },
@@ -112,7 +110,7 @@ function createVentilation(fan: ZonedDevice): Action[] {
 }
 
 function buildVentilateWhenHot({ devices, units }: TemplateInput): TemplateFields {
-  const fans = listOutputs(devices, 'fan');
+  const fans = devices.filter(({ hasOutput, kind }) => hasOutput && kind === 'fan');
   const thermometers = listSensors(devices, 'temperature').filter(
     ({ metrics }) => !metrics.includes('soil_moisture'),
   );
@@ -129,7 +127,7 @@ function buildVentilateWhenHot({ devices, units }: TemplateInput): TemplateField
 }
 
 function buildLightsAtSunset({ devices }: TemplateInput): TemplateFields {
-  const light = pickDevice(listOutputs(devices, 'light').filter((device) => !device.isLifeSupport));
+  const light = pickDevice(listTimeableOutputs(devices, 'light'));
   return {
     trigger: { type: 'sun', weekdays: ALL_WEEKDAYS, event: 'sunset', offsetMin: 0 },
     actions: createTimedRun(light, 240),

@@ -7,9 +7,10 @@ import type { ConditionOf } from '../../../../protocol/routineTypes';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { SliderField } from '../../../components/SliderField';
 import { useForm } from '../../../hooks/useForm';
+import { createRangeSchema, readNumber, readQuantity } from '../../numberFields';
 import { getDefaultPrecipMm } from '../defaultLimits';
 import { ForecastNotice } from '../ForecastNotice';
-import { createRangeSchema, forecastWindowSchema, readNumber, readQuantity } from './fieldSchemas';
+import { forecastWindowSchema } from './fieldSchemas';
 import { ForecastWindowField } from './ForecastWindowField';
 import { PartSheet, type PartSheetProps } from './PartSheet';
 

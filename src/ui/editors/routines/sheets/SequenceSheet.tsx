@@ -10,9 +10,9 @@ import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { useForm } from '../../../hooks/useForm';
+import { durationSchema, readNumber } from '../../numberFields';
 import { MAX_STEP_COUNT } from '../limits';
 import type { DeviceChoice } from './DevicePickerList';
-import { durationSchema, readNumber } from './fieldSchemas';
 import { PartSheet, type PartSheetProps } from './PartSheet';
 import { SequenceStepRow } from './SequenceStepRow';
 

@@ -3,14 +3,14 @@ import type { MetricFormatter } from '../../../../format/metrics';
 import type { ZonedDevice } from '../../../../format/routines/context';
 import type { TriggerOf } from '../../../../protocol/routineTypes';
 import type { Metric } from '../../../../protocol/types';
-import { MAX_HOLD_MIN } from '../limits';
 import {
-  createLimitSchema,
+  createRangeSchema,
   createWholeNumberSchema,
-  deviceIdSchema,
   readNumber,
   readQuantity,
-} from './fieldSchemas';
+} from '../../numberFields';
+import { MAX_HOLD_MIN } from '../limits';
+import { deviceIdSchema } from './fieldSchemas';
 
 type SensorTrigger = TriggerOf<'sensor'>;
 
@@ -66,9 +66,11 @@ export function selectMetric(
 export function createSensorSchema(metrics: MetricFormatter): AnySchema {
   return object({
     deviceId: deviceIdSchema,
-    limit: number().when('metric', ([metric]: (Metric | undefined)[], schema) =>
-      metric ? createLimitSchema(metrics, metric) : schema,
-    ),
+    limit: number().when('metric', ([metric]: (Metric | undefined)[], schema) => {
+      if (!metric) return schema;
+      const { min, max } = metrics.getDisplayRange(metric);
+      return createRangeSchema(min, max);
+    }),
     holdMin: createWholeNumberSchema(0, MAX_HOLD_MIN),
   });
 }

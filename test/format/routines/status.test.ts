@@ -1,0 +1,76 @@
+import {
+  describeNextRun,
+  describeSequencePhase,
+  getRoutineStatus,
+  getSequenceFraction,
+} from '../../../src/format/routines/status';
+import { createRoutine, morningTrigger } from '../../support/api/routineFixtures';
+import { createTestContext } from '../../support/routineContext';
+
+const context = createTestContext();
+const nowMs = Date.parse('2026-09-10T10:00:00Z');
+const until = '2026-09-10T10:08:00Z';
+
+beforeAll(() => jest.useFakeTimers({ now: nowMs }));
+afterAll(() => jest.useRealTimers());
+
+describe('getRoutineStatus', () => {
+  it.each([
+    [null, 'Watching Soil probe · now 21.5 %'],
+    [{ type: 'hold', until }, 'Past the limit · runs at 12:08 if it stays there'],
+    [{ type: 'cooldown', until }, 'Waiting between runs, until 12:08'],
+    [{ type: 'clear' }, 'Waiting for the reading to get back to normal first'],
+    [{ type: 'conditions' }, 'Due · waiting for its conditions'],
+    [{ type: 'stale_sensor' }, "Can't run: no recent reading from Soil probe"],
+    [{ type: 'forecast' }, "Can't run: no recent forecast"],
+  ])('words the wait %j', (waitingFor, expected) => {
+    expect(getRoutineStatus(context, createRoutine({ waitingFor })).text).toBe(expected);
+  });
+
+  it('gives the end of a pause', () => {
+    const routine = createRoutine({ pausedUntil: '2026-09-11T10:00:00Z' });
+    expect(getRoutineStatus(context, routine).text).toBe('Paused until tomorrow at 12:00');
+  });
+
+  it('does not claim to watch a sensor while switched off', () => {
+    expect(getRoutineStatus(context, createRoutine({ enabled: false }))).toBeNull();
+  });
+
+  it('has no wait for a time trigger', () => {
+    expect(getRoutineStatus(context, createRoutine({ trigger: morningTrigger }))).toBeNull();
+  });
+});
+
+describe('describeNextRun', () => {
+  it('gives only the time within 24 h', () => {
+    expect(describeNextRun(context, '2026-09-11T03:41:00Z', nowMs)).toBe('Next 05:41');
+  });
+
+  it('adds the date from 24 h on', () => {
+    expect(describeNextRun(context, '2026-09-11T10:00:00Z', nowMs)).toBe('Next 11 Sep, 12:00');
+  });
+});
+
+describe('sequence progress', () => {
+  const progress = {
+    phase: 'watering',
+    stepIndex: 1,
+    stepCount: 4,
+    deviceName: 'West',
+    stepStartedAt: '2026-09-10T09:52:00Z',
+    stepEndsAt: until,
+    isStopping: false,
+  };
+
+  it('counts down the open valve', () => {
+    expect(describeSequencePhase(progress, nowMs)).toBe('West · 8 min left');
+  });
+
+  it('includes the elapsed part of the current step', () => {
+    expect(getSequenceFraction(progress, nowMs)).toBe(1.5 / 4);
+  });
+
+  it('does not run past the current step when the data is old', () => {
+    expect(getSequenceFraction(progress, nowMs + 3_600_000)).toBe(2 / 4);
+  });
+});
