@@ -34,7 +34,8 @@ export async function dispatchAlerts(
       deliveries.push({ type: 'alert_push', membershipId, alertIds, sessionId, isRepeat });
     }
   }
-  await enqueueDeliveries(database, deliveries);
+  const isCritical = alerts.some(({ severity }) => severity === 'critical');
+  await enqueueDeliveries(database, deliveries, { isCritical });
 }
 
 export async function sendAlertPush(

@@ -4,6 +4,8 @@ import type { Database } from '../database/database.js';
 import { enqueueJobs, type JobRequest } from '../database/jobQueue.js';
 import { idSchema } from '../http/schemas.js';
 
+/** Ahead of the default of 0, so that no backlog of warnings or retries delays a new alarm. */
+const CRITICAL_PRIORITY = -1;
 const MAX_RETRY_DELAY_SEC = 60;
 /** About a day. */
 const MAX_ATTEMPT_COUNT = 1440;
@@ -32,8 +34,13 @@ export type DeliveryRequest = z.input<typeof deliverySchema>;
 export async function enqueueDeliveries(
   database: Database,
   deliveries: DeliveryRequest[],
+  { isCritical = false } = {},
 ): Promise<void> {
-  await enqueueJobs(database, deliveries.map(toJob));
+  const priority = isCritical ? CRITICAL_PRIORITY : undefined;
+  await enqueueJobs(
+    database,
+    deliveries.map((delivery) => ({ ...toJob(delivery), priority })),
+  );
 }
 
 /** Undefined once `delivery` is abandoned. The queue's own backoff would grow to hours. */
@@ -63,7 +70,5 @@ function toJob(delivery: DeliveryRequest): JobRequest {
   return {
     taskName: delivery.type === 'alert_push' ? 'send_push' : 'send_mail',
     payload: delivery,
-    // Invites yield to alerts.
-    priority: delivery.type === 'invite_mail' ? 1 : 0,
   };
 }

@@ -30,7 +30,7 @@ export function listRecipients(
         WHERE sessions.user_id = users.id
       )`.as('pushSessionIds'),
     ])
-    .where(({ and }) => and(filter))
+    .where((expression) => expression.and(filter))
     .where('status', '=', 'active')
     .$narrowType<{ notificationPreferences: NotificationPreferences }>()
     .execute();

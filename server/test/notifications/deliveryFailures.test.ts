@@ -88,6 +88,22 @@ test('a relay that hangs does not hold up mail', async ({ server, farm }) => {
   unblockPush();
 });
 
+test('a critical push overtakes a backlog of warnings', async ({ server, farm }) => {
+  const sendPush = spyOnPush(server);
+  const unblockPush = blockCalls(sendPush);
+  await registerPushToken(farm.owner, 'phone');
+  for (let count = 0; count < 20; count++) await raiseAlert(server, farm, { severity: 'warning' });
+  await raiseAlert(server, farm);
+  await expect.poll(() => listMailedAddresses(server)).toHaveLength(3);
+
+  unblockPush();
+  await waitUntilJobsFinish(server);
+
+  // It is not first: each of the four workers already held a warning.
+  const firstSeverities = sendPush.mock.calls.slice(0, 12).map(([{ severity }]) => severity);
+  expect(firstSeverities).toContain('critical');
+});
+
 test('deliveries go on after the database failed to record a finished job', async ({
   server,
   farm,
