@@ -3,7 +3,7 @@ import type { PushPlatform } from '../database/schema.generated.js';
 import { Problem } from '../http/problem.js';
 import type { PushRegistration } from './schemas.js';
 
-export interface PushToken {
+interface PushToken {
   token: string;
   platform: PushPlatform;
 }

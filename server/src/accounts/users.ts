@@ -5,7 +5,7 @@ import { Problem } from '../http/problem.js';
 import { MAX_NAME_LENGTH } from '../http/schemas.js';
 import type { NotificationPreferences, User, UserChanges } from './schemas.js';
 
-export type StoredUser = Omit<User, 'hasPushRelay'>;
+type StoredUser = Omit<User, 'hasPushRelay'>;
 
 /** Returns the user's id. A new user is named after the local part of `email`. */
 export async function findOrCreateUser(
@@ -30,8 +30,9 @@ export function getUser(database: Database, userId: string): Promise<StoredUser>
   return database
     .selectFrom('users')
     .selectAll()
-    .select(({ selectFrom }) =>
-      selectFrom('pushTokens')
+    .select((expression) =>
+      expression
+        .selectFrom('pushTokens')
         .innerJoin('sessions', 'sessions.id', 'pushTokens.sessionId')
         .select('token')
         .whereRef('sessions.userId', '=', 'users.id')

@@ -6,7 +6,7 @@ import type { AlertKind, AlertSeverity } from '../database/schema.generated.js';
 export const REPEAT_INTERVAL_MIN = 10;
 const OFFLINE_GROUPING_SEC = 5;
 
-export interface DeliverableAlert {
+interface DeliverableAlert {
   id: string;
   siteId: string;
   kind: AlertKind;

@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import type { Transaction } from '../database/database.js';
-import { createNotFoundProblem, Problem } from '../http/problem.js';
+import { Problem } from '../http/problem.js';
+import { lockSite } from '../sites/siteQueries.js';
 import { getClaimableItem } from './inventory.js';
 import type { ClaimRequest } from './schemas.js';
 import { lockZoneOfSite } from './zoneCheck.js';
@@ -43,12 +44,7 @@ export async function claimDevice(
 
 /** The site's row lock serialises concurrent claims, so the count stays true until commit. */
 async function checkDeviceLimit(transaction: Transaction, siteId: string): Promise<void> {
-  await transaction
-    .selectFrom('sites')
-    .select('id')
-    .where('id', '=', siteId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(createNotFoundProblem);
+  await lockSite(transaction, siteId);
   const { deviceCount } = await transaction
     .selectFrom('devices')
     .select(({ fn }) => fn.countAll<number>().as('deviceCount'))

@@ -25,8 +25,8 @@ const WORKER_GROUPS: WorkerGroup[] = [
   { jobs: { ...accountJobs, ...historyJobs }, concurrency: 2 },
 ];
 
-export interface JobRunner {
-  /** Settles as soon as any worker group has ended, by `stop` or by a failure. */
+interface JobRunner {
+  /** Settles when the first worker group ends, by `stop` or by a failure. */
   promise: Promise<unknown>;
   stop(): Promise<void>;
 }

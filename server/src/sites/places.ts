@@ -33,12 +33,10 @@ export async function describeCoordinates(
   const town = await database
     .selectFrom('places')
     .select(['name', 'region', 'country'])
-    .where(({ between, and }) =>
-      and([
-        between('lat', lat - MAX_TOWN_DISTANCE_DEGREES, lat + MAX_TOWN_DISTANCE_DEGREES),
-        between('lon', lon - maxLonDifference, lon + maxLonDifference),
-      ]),
-    )
+    .where('lat', '>', lat - MAX_TOWN_DISTANCE_DEGREES)
+    .where('lat', '<', lat + MAX_TOWN_DISTANCE_DEGREES)
+    .where('lon', '>', lon - maxLonDifference)
+    .where('lon', '<', lon + maxLonDifference)
     .orderBy(sql`(lat - ${lat}) ^ 2 + ((lon - ${lon}) * cosd(lat)) ^ 2`)
     .limit(1)
     .executeTakeFirst();

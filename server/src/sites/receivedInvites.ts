@@ -21,7 +21,7 @@ export function listOpenInvites(
     .leftJoin('users', 'users.id', 'memberships.invitedBy')
     .select(['memberships.id', 'siteId', 'inviteEmail', 'role', 'invitedAt', 'expiresAt'])
     .select(['sites.name as siteName', 'users.displayName as invitedByName'])
-    .where(({ and }) => and(filter))
+    .where((expression) => expression.and(filter))
     .where('status', '=', 'pending')
     .where('expiresAt', '>', now)
     .orderBy('invitedAt')

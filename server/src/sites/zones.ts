@@ -50,7 +50,7 @@ export function updateZone(
 ): Promise<Zone> {
   return database
     .updateTable('zones')
-    .set(({ ref }) => ({ name: name ?? ref('name'), kind: kind ?? ref('kind') }))
+    .set({ name: name ?? sql.ref('name'), kind: kind ?? sql.ref('kind') })
     .where('id', '=', zoneId)
     .returning(ZONE_COLUMNS)
     .executeTakeFirstOrThrow(createNotFoundProblem)
