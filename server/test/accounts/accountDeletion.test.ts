@@ -11,6 +11,7 @@ import {
 } from '../support/accountHelpers.js';
 import { test } from '../support/fixtures.js';
 import { registerPushToken } from '../support/notificationHelpers.js';
+import { createRoutineRequest } from '../support/siteResources.js';
 import { createFarm } from '../support/testFarm.js';
 
 const EMAIL = 'zelda.quist@example.com';
@@ -65,14 +66,7 @@ test('no table holds the id, address or name of an erased user', async ({ server
   await user.api.post(`/devices/${pump.id}/commands`).send({ action: 'on' }).expect(202);
   const routine = await user.api
     .post('/routines')
-    .send({
-      siteId: farm.site.id,
-      name: 'Morning',
-      enabled: true,
-      trigger: { type: 'time', weekdays: [1], localTime: '07:00' },
-      conditions: [],
-      actions: [{ type: 'command', deviceId: pump.id, action: 'off' }],
-    })
+    .send(createRoutineRequest(farm.site.id))
     .expect(201);
   await user.api.post(`/routines/${routine.body.id}/run`).expect(202);
   await user.api.post(`/devices/${pump.id}/estop`).expect(202);

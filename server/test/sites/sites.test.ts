@@ -5,6 +5,7 @@ import {
   waitUntilJobsFinish,
 } from '../support/accountHelpers.js';
 import { test } from '../support/fixtures.js';
+import { createRoutineRequest } from '../support/siteResources.js';
 
 test('each site is listed with the role of the caller', async ({ server, farm }) => {
   server.clock.advance(1);
@@ -43,14 +44,7 @@ test('renaming a site leaves its other fields as they were', async ({ farm }) =>
 });
 
 test('a new time zone reschedules the routines of the site', async ({ farm }) => {
-  const routine = await farm.owner.api.post('/routines').send({
-    siteId: farm.site.id,
-    name: 'Morning',
-    enabled: true,
-    trigger: { type: 'time', weekdays: [1], localTime: '07:00' },
-    conditions: [],
-    actions: [{ type: 'notify', message: 'Good morning' }],
-  });
+  const routine = await farm.owner.api.post('/routines').send(createRoutineRequest(farm.site.id));
 
   await farm.owner.api.patch(`/sites/${farm.site.id}`).send({ timezone: 'europe/london' });
 

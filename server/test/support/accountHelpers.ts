@@ -41,7 +41,7 @@ export async function listJobs({ database }) {
 }
 
 /** Jobs wait in real time, for grouping or a retry; this makes them due. */
-export async function expediteJobs({ database }) {
+async function expediteJobs({ database }) {
   await sql`UPDATE graphile_worker._private_jobs SET run_at = now() WHERE run_at > now()`.execute(
     database,
   );

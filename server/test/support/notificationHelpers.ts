@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { raiseAlerts } from '../../src/alerts/raiseAlerts.js';
 import { runTransaction } from '../../src/database/database.js';
 
-export const OVERHEAT_DETAILS = {
+const OVERHEAT_DETAILS = {
   type: 'threshold',
   deviceName: 'Hen House',
   metric: 'temperature',
