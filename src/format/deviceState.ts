@@ -4,14 +4,14 @@ import { getReportedState, type DeviceState } from '../app/deviceState';
 import type { SiteTime } from '../app/siteTime';
 import { formatDuration } from './time';
 
-export interface StateContext {
+interface StateContext {
   state: DeviceState;
   remainingMin: number | null;
   formatMoment: SiteTime['formatMoment'];
 }
 
 /** "Online", "Offline since 05:12", "Fault" or "Not connected yet". */
-export function formatConnection(device: Device, formatMoment: SiteTime['formatMoment']): string {
+function formatConnection(device: Device, formatMoment: SiteTime['formatMoment']): string {
   return device.status === 'offline' && device.lastSeenAt
     ? t('devices.state.offlineSince', { time: formatMoment(device.lastSeenAt) })
     : t(`devices.status.${device.status}`);
@@ -62,7 +62,10 @@ export function formatStateDetail(device: Device, context: StateContext): string
   const { state, formatMoment } = context;
   if (state === 'cached' || !device.hasOutput) return undefined;
   if (command?.status === 'sent') return t(`devices.awaitingAck.${command.action}`);
-  if (emergencyStop) return t('devices.stoppedAt', { time: formatMoment(emergencyStop.at) });
+  if (emergencyStop) {
+    const key = emergencyStop.isConfirmed ? 'stoppedAt' : 'stopSentAt';
+    return t(`devices.${key}`, { time: formatMoment(emergencyStop.at) });
+  }
   if (state === 'pending' || state === 'sending') return undefined;
   if (state === 'off') return t('devices.runHint');
   if (run && (state === 'on' || state === 'timed_run')) {

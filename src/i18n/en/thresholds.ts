@@ -19,7 +19,6 @@ export const thresholds = {
   field: { min: 'Below', max: 'Above' },
   noLimit: 'No limit',
   limitsHint: 'Fill in one or both. A reading equal to a limit raises nothing.',
-  outOfRange: 'Enter a value from {{min}} to {{max}}',
   severity: 'Severity',
   severityHint: {
     warning: 'Raises a warning. Nothing is switched.',
@@ -36,6 +35,7 @@ export const thresholds = {
     lifeSupport: '{{name}} is life support. It would stay off until the alert resolves.',
   },
   delete: 'Delete threshold',
+  confirmDelete: 'Delete',
   deleteTitle: 'Delete this threshold?',
   deleteMessage: 'Its alerts are resolved, and devices it locked out can be started again.',
 };

@@ -66,3 +66,20 @@ export function createStoppedFields({ isConfirmed = true } = {}): Partial<Device
 export function createUnconfirmedCommand(action, status = 'sent', failure = null) {
   return { id: 'command-0', action, status, failure, durationMin: null, sentAt: getTimeFromNow(0) };
 }
+
+export const LOCKOUT = { alertId: 'alert-1', alertTitle: 'Greenhouse reached 38.4 °C' };
+
+/** A critical maximum on the soil probe's temperature. */
+export function createThreshold(overrides = {}) {
+  return {
+    id: 'threshold-1',
+    deviceId: 'sensor-1',
+    metric: 'temperature',
+    min: null,
+    max: 35,
+    severity: 'critical',
+    failSafeTargets: [],
+    breachedLimits: [],
+    ...overrides,
+  };
+}

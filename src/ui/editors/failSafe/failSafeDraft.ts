@@ -1,11 +1,11 @@
 import { boolean, mixed, object } from 'yup';
 import type { Device } from '../../../app/dashboard';
 import type { DeviceChanges } from '../../../app/devices';
-import { createWholeNumberSchema } from '../../screens/devices/wholeNumberSchema';
+import { createWholeNumberSchema, readNumber } from '../numberFields';
 
 const DEFAULT_MAX_RUN_MIN = 60;
-const heartbeatSchema = createWholeNumberSchema({ min: 10, max: 3600 });
-const maxRunSchema = createWholeNumberSchema({ min: 1, max: 1440 });
+const heartbeatSchema = createWholeNumberSchema(10, 3600);
+const maxRunSchema = createWholeNumberSchema(1, 1440);
 
 export interface FailSafeDraft extends Pick<Device, 'failSafe' | 'isLifeSupport'> {
   heartbeatSec: string;
@@ -33,7 +33,7 @@ export function toDeviceChanges(draft: FailSafeDraft): DeviceChanges {
   return {
     failSafe: draft.failSafe,
     isLifeSupport: draft.isLifeSupport,
-    heartbeatSec: heartbeatSchema.cast(draft.heartbeatSec),
-    maxRunDurationMin: draft.hasMaxRun ? maxRunSchema.cast(draft.maxRunDurationMin) : null,
+    heartbeatSec: readNumber(draft.heartbeatSec),
+    maxRunDurationMin: draft.hasMaxRun ? readNumber(draft.maxRunDurationMin) : null,
   };
 }

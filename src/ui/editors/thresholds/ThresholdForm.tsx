@@ -107,7 +107,7 @@ export function ThresholdForm(props: ThresholdFormProps): ReactNode {
         <ConfirmSheet
           title={t('thresholds.deleteTitle')}
           message={t('thresholds.deleteMessage')}
-          confirmLabel={t('thresholds.delete')}
+          confirmLabel={t('thresholds.confirmDelete')}
           isDestructive
           onConfirm={() => deleteThreshold(saved.id).then(closeEditor)}
           onClose={() => setIsDeleting(false)}

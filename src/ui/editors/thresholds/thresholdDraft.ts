@@ -8,8 +8,9 @@ import {
   type ThresholdRequest,
 } from '../../../app/thresholds';
 import type { MetricFormatter } from '../../../format/metrics';
-import { createDecimalSchema, parseDecimal } from '../../../format/numbers';
+import { createDecimalSchema } from '../../../format/numbers';
 import type { Metric } from '../../../protocol/types';
+import { readQuantity } from '../numberFields';
 import { isSuggestedTarget } from './failSafeTargets';
 
 export interface ThresholdDraft {
@@ -60,7 +61,7 @@ export function createThresholdSchema(metrics: MetricFormatter): AnySchema {
   function createLimitSchema(): NumberSchema {
     return createDecimalSchema().when('metric', ([metric], schema) => {
       const range = metrics.getDisplayRange(metric as Metric);
-      const message = t('thresholds.outOfRange', range);
+      const message = t('common.outOfRange', range);
       return schema.min(range.min, message).max(range.max, message);
     });
   }
@@ -96,18 +97,15 @@ export function getTargetIds(
     .map(({ id }) => id);
 }
 
-/** An unedited limit keeps its stored value, so that rounding for display never changes it. */
 function getLimitValue(
   draft: ThresholdDraft,
   limitType: LimitType,
   { metrics, saved }: ThresholdContext,
 ): number | null {
   const text = draft[limitType];
-  if (saved?.metric === draft.metric && createDraft(saved, metrics)[limitType] === text) {
-    return saved[limitType];
-  }
-  const displayValue = parseDecimal(text);
-  return displayValue === null ? null : metrics.fromDisplayValue(draft.metric, displayValue);
+  if (text.trim() === '') return null;
+  const storedValue = saved?.metric === draft.metric ? saved[limitType] : null;
+  return readQuantity(metrics, draft.metric, text, storedValue ?? undefined);
 }
 
 export function toThresholdRequest(

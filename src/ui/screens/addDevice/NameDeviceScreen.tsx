@@ -27,8 +27,12 @@ export function NameDeviceScreen({ route, navigation }: ScreenProps<'NameDevice'
       const { id } = await claimDevice({ serial, ...nameAndZoneSchema.cast(values) });
       allowLeaving();
       // The first two steps leave the stack, since the serial cannot be claimed again.
-      navigation.popToTop();
-      navigation.navigate('ConnectDevice', { deviceId: id });
+      // The tabs keep their key, and with it their state.
+      const tabsRoute = { name: 'Tabs', key: navigation.getState().routes[0]?.key } as const;
+      navigation.reset({
+        index: 1,
+        routes: [tabsRoute, { name: 'ConnectDevice', params: { deviceId: id } }],
+      });
     },
   });
   const { discardSheet, allowLeaving } = useDiscardPrompt(form.values.name !== '');

@@ -3,6 +3,7 @@ import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import type { Device } from '../../../app/dashboard';
 import { useMetrics } from '../../../app/metrics';
+import { useSiteTime } from '../../../app/siteTime';
 import type { Threshold } from '../../../app/thresholds';
 import type { MetricFormatter } from '../../../format/metrics';
 import { formatThreshold } from '../../../format/thresholds';
@@ -37,6 +38,7 @@ interface DeviceSettingsCardProps {
 export function DeviceSettingsCard({ device, thresholds }: DeviceSettingsCardProps): ReactNode {
   const navigation = useNavigation();
   const metrics = useMetrics();
+  const { formatMoment } = useSiteTime();
   const params = { deviceId: device.id };
   return (
     <ListCard>
@@ -59,7 +61,12 @@ export function DeviceSettingsCard({ device, thresholds }: DeviceSettingsCardPro
         title={t('devices.history')}
         onPress={() => navigation.navigate('DeviceHistory', params)}
       />
-      <ListRow icon="barcode" title={t('devices.serial')} subtitle={device.serial} />
+      <ListRow
+        icon="access-point"
+        title={t('devices.lastSeen')}
+        value={device.lastSeenAt ? formatMoment(device.lastSeenAt) : t('devices.neverSeen')}
+      />
+      <ListRow icon="barcode" title={t('devices.serial')} value={device.serial} />
     </ListCard>
   );
 }

@@ -34,7 +34,7 @@ export function RemoveDeviceSheet({ device, onClose }: RemoveDeviceSheetProps): 
     <ConfirmSheet
       title={t('devices.remove.title', { name: device.name })}
       message={t('devices.remove.message')}
-      confirmLabel={t('devices.remove.action')}
+      confirmLabel={t('devices.remove.confirm')}
       isDestructive
       isDisabled={!routinesQuery.isSuccess}
       onConfirm={confirmRemoval}

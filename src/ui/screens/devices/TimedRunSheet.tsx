@@ -8,11 +8,11 @@ import { Notice } from '../../components/Notice';
 import { SubmitButton } from '../../components/SubmitButton';
 import { Sheet } from '../../components/Sheet';
 import { SliderField } from '../../components/SliderField';
+import { durationSchema, readNumber } from '../../editors/numberFields';
 import { useForm } from '../../hooks/useForm';
-import { createWholeNumberSchema } from './wholeNumberSchema';
 
 const SLIDER_RANGE = { min: 5, max: 240, step: 5 };
-const schema = object({ durationMin: createWholeNumberSchema({ min: 1, max: 720 }) });
+const schema = object({ durationMin: durationSchema });
 
 interface TimedRunSheetProps {
   device: Device;
@@ -28,7 +28,7 @@ export function TimedRunSheet({ device, onStart, onClose }: TimedRunSheetProps):
     validationSchema: schema,
     onSubmit: (values) => {
       onClose();
-      onStart(schema.cast(values).durationMin);
+      onStart(readNumber(values.durationMin));
     },
   });
   const durationMin = parseDecimal(form.values.durationMin) ?? 0;

@@ -12,17 +12,19 @@ const LARGE_SITE_DEVICE_COUNT = 24;
 
 interface DashboardFiltersProps {
   devices: Device[];
+  isCached: boolean;
   selection: DeviceSelection;
   onChange: (selection: DeviceSelection) => void;
 }
 
 export function DashboardFilters(props: DashboardFiltersProps): ReactNode {
-  const { devices, selection, onChange } = props;
+  const { devices, isCached, selection, onChange } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const isLargeSite = devices.length > LARGE_SITE_DEVICE_COUNT;
   const attentionCount = devices.filter(needsAttention).length;
+  const isAllNormal = attentionCount === 0 && !isCached;
 
   function bindFilter(filter: DeviceFilter): { isSelected: boolean; onPress: () => void } {
     const isSelected = selection.filter === filter;
@@ -49,12 +51,14 @@ export function DashboardFilters(props: DashboardFiltersProps): ReactNode {
         <Chip
           icon="flash"
           iconColor="accent"
-          label={t('home.running', { count: devices.filter(isRunning).length })}
+          label={t(isCached ? 'home.wereRunning' : 'home.running', {
+            count: devices.filter(isRunning).length,
+          })}
           {...bindFilter('running')}
         />
         <Chip
-          icon={attentionCount > 0 ? 'alert' : 'check-circle'}
-          iconColor={attentionCount > 0 ? 'warning' : 'ok'}
+          icon={isAllNormal ? 'check-circle' : 'alert'}
+          iconColor={isAllNormal ? 'ok' : 'warning'}
           label={t('home.attention', { count: attentionCount })}
           {...bindFilter('attention')}
         />

@@ -93,6 +93,7 @@ export function DashboardList({ dashboard, query }: DashboardListProps): ReactNo
         <View style={styles.header}>
           <DashboardFilters
             devices={listDevices(dashboard)}
+            isCached={isCached}
             selection={selection}
             onChange={setSelection}
           />

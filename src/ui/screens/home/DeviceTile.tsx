@@ -15,6 +15,7 @@ import { severityIcons } from '../alerts/alertPresentation';
 import { OutputSwitch, useHasSwitch } from '../devices/OutputSwitch';
 import { ReadingValue } from '../devices/ReadingValue';
 import { useStateAppearance } from '../devices/stateAppearance';
+import { ProblemLine } from './ProblemLine';
 import { useTileReadings } from './useTileReadings';
 
 interface DeviceTileProps {
@@ -34,6 +35,7 @@ export const DeviceTile = memo(function DeviceTile(props: DeviceTileProps): Reac
   const hasSwitch = useHasSwitch(device);
   const { mainReading, texts } = useTileReadings(device, surface !== 'unknown');
   const context = { state, remainingMin, formatMoment };
+  const stateText = formatDeviceState(device, context);
   const severity = device.alertSeverity === 'info' ? null : device.alertSeverity;
   const isAlertShown = severity !== null && !problem && surface !== 'unknown';
   const hasTrailingContent = hasSwitch || mainReading !== undefined;
@@ -45,30 +47,27 @@ export const DeviceTile = memo(function DeviceTile(props: DeviceTileProps): Reac
           <Text variant="bodyStrong" color={textColor} numberOfLines={2}>
             {device.name}
           </Text>
-          <Text
-            variant={problem ? 'captionStrong' : 'caption'}
-            color={problem?.color ?? secondaryColor}
-          >
-            {formatDeviceState(device, context)}
-          </Text>
+          {problem ? (
+            <ProblemLine {...problem} hasIcon={hasTrailingContent} text={stateText} />
+          ) : (
+            <Text variant="caption" color={secondaryColor}>
+              {stateText}
+            </Text>
+          )}
           <Text variant="caption" color={secondaryColor} numberOfLines={2}>
-            {formatTileDetail(device, context, texts) || ' '}
+            {formatTileDetail(device, context, texts) || '\u00a0'}
           </Text>
+          {isAlertShown && (
+            <ProblemLine
+              hasIcon
+              icon={severityIcons[severity]}
+              color={surface === 'on' ? textColor : severity}
+              text={t(`devices.alertSeverity.${severity}`)}
+            />
+          )}
         </View>
         <View style={styles.topRow}>
           <Icon name={getDeviceIcon(device)} size={26} color={appearance.iconColor} />
-          {isAlertShown && (
-            <View role="img" aria-label={t(`devices.alertSeverity.${severity}`)}>
-              <Icon
-                name={severityIcons[severity]}
-                size={16}
-                color={surface === 'on' ? textColor : severity}
-              />
-            </View>
-          )}
-          {problem && hasTrailingContent && (
-            <Icon name={problem.icon} size={16} color={problem.color} />
-          )}
           <View style={styles.trailing}>
             {mainReading && (
               <ReadingValue

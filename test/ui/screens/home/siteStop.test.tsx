@@ -1,0 +1,64 @@
+import { screen } from '@testing-library/react-native';
+import {
+  createDevice,
+  createStoppedFields,
+  createUnconfirmedCommand,
+} from '../../../support/api/deviceFixtures';
+import { pressControl, renderHome, waitForBodies } from '../../../support/deviceScreens';
+
+const STOP_ROUTE = 'POST /sites/{id}/estop';
+const createFan = () =>
+  createDevice({ id: 'fan-1', name: 'Roof fan', kind: 'fan', isLifeSupport: true });
+
+test.each([
+  ['Stop everything', true],
+  ['Stop all but life support', false],
+])('a Viewer can choose "%s"', async (buttonName, includeLifeSupport) => {
+  const { api } = await renderHome({ role: 'viewer', devices: [createDevice(), createFan()] });
+  await pressControl('Emergency stop');
+  await screen.findByText('Stock or plants depend on Roof fan.');
+  await pressControl(buttonName);
+  expect(await waitForBodies(api, STOP_ROUTE)).toEqual([{ includeLifeSupport }]);
+});
+
+test('a site without life support has one kind of stop', async () => {
+  await renderHome();
+  await pressControl('Emergency stop');
+  await screen.findByRole('button', { name: 'Stop everything' });
+  expect(screen.queryByRole('button', { name: 'Stop all but life support' })).toBeNull();
+});
+
+test('an unconfirmed stop names the device that may still run', async () => {
+  await renderHome();
+  await pressControl('Emergency stop');
+  await pressControl('Stop everything');
+  expect(await screen.findByText('May still be running: North Pump')).toBeOnTheScreen();
+});
+
+test('a failed stop keeps the sheet open with its error', async () => {
+  const { api } = await renderHome();
+  api.refuse(STOP_ROUTE, 500, 'internal_error');
+  await pressControl('Emergency stop');
+  await pressControl('Stop everything');
+  await screen.findByText('Something went wrong. Try again.');
+  expect(screen.getByRole('button', { name: 'Stop everything' })).toBeEnabled();
+});
+
+test('an Operator clears the site after a confirmation', async () => {
+  await renderHome({ role: 'operator', devices: [createDevice(createStoppedFields())] });
+  await pressControl('Clear');
+  await pressControl('Clear the stop');
+  expect(await screen.findByText('Clearing…')).toBeOnTheScreen();
+});
+
+test('an unanswered clear names its device', async () => {
+  const unconfirmedCommand = createUnconfirmedCommand('clear_estop', 'timeout');
+  await renderHome({ devices: [createDevice({ ...createStoppedFields(), unconfirmedCommand })] });
+  expect(await screen.findByText("North Pump didn't confirm the clear.")).toBeOnTheScreen();
+});
+
+test('a Viewer cannot clear', async () => {
+  await renderHome({ role: 'viewer', devices: [createDevice(createStoppedFields())] });
+  await screen.findByText('1 device is stopped');
+  expect(screen.queryByRole('button', { name: 'Clear' })).toBeNull();
+});
