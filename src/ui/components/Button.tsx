@@ -1,6 +1,12 @@
 import AwesomeButton from '@rcaferati/react-native-awesome-button';
-import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type DimensionValue,
+} from 'react-native';
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/theme';
 import { EDGE_HEIGHT, MAX_FONT_SCALE, radius, spacing, typography } from '../theme/tokens';
@@ -35,6 +41,8 @@ export function Button(props: ButtonProps): ReactNode {
   const { label, onPress, variant = 'primary', icon, isBusy = false, isDisabled = false } = props;
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
+  // `stretch` widens the library's touch area but not its face, which needs the measured width.
+  const [width, setWidth] = useState<DimensionValue>('100%');
   const palette = isDisabled ? disabledPalette : palettes[variant];
   const textHeight =
     typography.button.lineHeight * Math.min(fontScale, MAX_FONT_SCALE) * MAX_LINE_COUNT;
@@ -42,11 +50,15 @@ export function Button(props: ButtonProps): ReactNode {
   return (
     <AwesomeButton
       stretch
+      containerStyle={{ width }}
       animateSize={false}
       faceHeight={Math.max(FACE_HEIGHT, textHeight + spacing.xs)}
       disabled={isDisabled || isBusy}
       accessibilityLabel={props.accessibleLabel ?? label}
-      dangerouslySetPressableProps={{ 'aria-busy': isBusy }}
+      dangerouslySetPressableProps={{
+        'aria-busy': isBusy,
+        onLayout: (event) => setWidth(event.nativeEvent.layout.width),
+      }}
       onPress={() => onPress()}
       buttonStyle={{
         backgroundColor: colors[palette.face],
