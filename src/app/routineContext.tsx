@@ -1,5 +1,6 @@
 import { createContext, use, useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { createRoutineContext, type RoutineContext } from '../format/routines/context';
+import { useIsOffline } from './connectivity';
 import type { Dashboard } from './dashboard';
 import { useMetrics } from './metrics';
 import { useSiteTime } from './siteTime';
@@ -12,10 +13,11 @@ export function RoutineContextProvider({
   children,
 }: PropsWithChildren<{ dashboard: Dashboard | undefined }>): ReactNode {
   const metrics = useMetrics();
+  const isOffline = useIsOffline();
   const time = useSiteTime();
   const context = useMemo(
-    () => createRoutineContext(dashboard?.zones ?? [], metrics, time),
-    [dashboard, metrics, time],
+    () => createRoutineContext(dashboard?.zones ?? [], { metrics, time, isOffline }),
+    [dashboard, metrics, time, isOffline],
   );
   return <Context value={context}>{children}</Context>;
 }

@@ -11,11 +11,15 @@ export function getRoutinesKey(siteId: string): string[] {
   return ['routines', siteId];
 }
 
+function getListKey(siteId: string): string[] {
+  return [...getRoutinesKey(siteId), 'list'];
+}
+
 export function useRoutinesQuery(): UseQueryResult<Routine[]> {
   const api = useApi();
   const siteId = useSite().id;
   return useQuery({
-    queryKey: [...getRoutinesKey(siteId), 'list'],
+    queryKey: getListKey(siteId),
     queryFn: async ({ signal }) =>
       (await api.get('/routines', { query: { siteId }, signal })).items,
     ...usePolling(),
@@ -49,9 +53,12 @@ export function useRoutineRequests(): RoutineRequests {
   const queryClient = useQueryClient();
   const siteId = useSite().id;
 
-  async function refreshAfter<Result>(request: Promise<Result>): Promise<Result> {
+  async function refreshAfter<Result>(
+    request: Promise<Result>,
+    queryKey = getRoutinesKey(siteId),
+  ): Promise<Result> {
     const result = await request;
-    await queryClient.invalidateQueries({ queryKey: getRoutinesKey(siteId), refetchType: 'all' });
+    await queryClient.invalidateQueries({ queryKey, refetchType: 'all' });
     return result;
   }
 
@@ -62,7 +69,8 @@ export function useRoutineRequests(): RoutineRequests {
     pauseRoutine: (id, days) =>
       refreshAfter(api.post('/routines/{id}/pause', { path: { id }, body: { days } })),
     resumeRoutine: (id) => refreshAfter(api.post('/routines/{id}/resume', { path: { id } })),
-    deleteRoutine: (id) => refreshAfter(api.delete('/routines/{id}', { path: { id } })),
+    deleteRoutine: (id) =>
+      refreshAfter(api.delete('/routines/{id}', { path: { id } }), getListKey(siteId)),
     runRoutine: (id) => refreshAfter(api.post('/routines/{id}/run', { path: { id } })),
     stopRun: (id) => refreshAfter(api.post('/routine-runs/{id}/stop', { path: { id } })),
   };

@@ -9,15 +9,18 @@ const TIME_ZONE = 'Europe/Berlin';
 /** A context for the wording functions. Each device's zone is named after its `zoneId`. */
 export function createTestContext({
   units = 'metric',
+  isOffline = false,
   devices = [createDevice(), createSensor()],
 } = {}) {
   const zones = devices.map((device) => ({
     name: device.zoneId === 'zone-1' ? 'Field A' : device.zoneId,
     devices: [device],
   }));
-  return createRoutineContext(zones, createMetricFormatter(metricCatalog, units), {
+  const time = {
     formatDay: (at) => formatDay(at, TIME_ZONE),
     formatTime: (at) => formatTime(at, TIME_ZONE),
     formatMoment: (at) => formatMoment(at, TIME_ZONE),
-  });
+  };
+  const metrics = createMetricFormatter(metricCatalog, units);
+  return createRoutineContext(zones, { metrics, time, isOffline });
 }

@@ -11,18 +11,19 @@ export interface RoutineContext {
   devicesById: Map<string, ZonedDevice>;
   metrics: MetricFormatter;
   time: SiteTime;
+  /** Whether `devices` may be outdated because the API is unreachable. */
+  isOffline: boolean;
 }
 
 export function createRoutineContext(
   zones: Schemas['DashboardZone'][],
-  metrics: MetricFormatter,
-  time: SiteTime,
+  fields: Omit<RoutineContext, 'devices' | 'devicesById'>,
 ): RoutineContext {
   const devices = zones.flatMap((zone) =>
     zone.devices.map((device) => ({ ...device, zoneName: zone.name })),
   );
   const devicesById = new Map(devices.map((device) => [device.id, device]));
-  return { devices, devicesById, metrics, time };
+  return { devices, devicesById, ...fields };
 }
 
 export function getDeviceName(context: RoutineContext, deviceId: string): string {

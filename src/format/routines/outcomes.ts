@@ -38,7 +38,7 @@ function summarizeStep({ time }: RoutineContext, step: Schemas['SequenceStepOutc
   };
 }
 
-/** One row for the action, followed by one for each valve of a sequence. */
+/** One row for the action, followed by one for each valve of a sequence that was attempted. */
 export function summarizeOutcome(context: RoutineContext, outcome: ActionOutcome): OutcomeRow[] {
   const { status } = outcome;
   switch (outcome.type) {
@@ -55,9 +55,10 @@ export function summarizeOutcome(context: RoutineContext, outcome: ActionOutcome
         t('routines.types.sequence.title'),
         outcome.pumpName && t('routines.action.pump', { name: outcome.pumpName }),
       );
+      const steps = status === 'skipped' ? [] : outcome.steps;
       return [
         { status, title, subtitle: describeOutcome(outcome, outcome.reasonDeviceName) },
-        ...outcome.steps.map((step) => summarizeStep(context, step)),
+        ...steps.map((step) => summarizeStep(context, step)),
       ];
     }
   }

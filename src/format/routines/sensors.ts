@@ -24,7 +24,7 @@ export function describeSensorTest(
   });
 }
 
-/** "now 21.5 %". A stale reading is not presented as current. */
+/** "now 21.5 %". A stale or cached reading is not presented as current. */
 export function describeCurrentReading(
   context: RoutineContext,
   { deviceId, metric }: Pick<SensorTest, 'deviceId' | 'metric'>,
@@ -34,7 +34,7 @@ export function describeCurrentReading(
     ?.latestReadings.find((candidate) => candidate.metric === metric);
   if (!reading) return t('routines.sensor.noReading');
   const value = context.metrics.formatReading(metric, reading.value);
-  return reading.isStale
+  return reading.isStale || context.isOffline
     ? t('routines.sensor.staleReading', { value, time: context.time.formatMoment(reading.at) })
     : t('routines.sensor.currentReading', { value });
 }

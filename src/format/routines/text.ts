@@ -24,3 +24,8 @@ export function formatDayAndTime({ time }: RoutineContext, at: Instant): string 
     time: time.formatTime(at),
   });
 }
+
+/** Keeps a line from breaking between a number and its unit. */
+export function attachUnits(text: string): string {
+  return text.replace(/(\d) (?=%|°|(?:min|h|mm|in)\b)/g, '$1\u00a0');
+}

@@ -17,7 +17,7 @@ export const editor = {
   actionQuestion: 'What should happen?',
   triggerRequired: 'Choose what starts this routine',
   checkRows: 'Not saved. Check the rows marked in red.',
-  changeType: 'Use something else',
+  changeType: 'Use something else instead',
   removePart: 'Remove from routine',
   cooldown: 'Wait between runs',
   cooldownHint:
@@ -56,8 +56,6 @@ export const types = {
 };
 
 export const fields = {
-  device: 'Device',
-  sensor: 'Sensor',
   chooseDevice: 'Choose a device',
   chooseSensor: 'Choose a sensor',
   offlineDevice: '{{zone}} · Offline',
@@ -125,6 +123,7 @@ export const preview = {
   firings_other: 'Would have triggered {{count}} times last week',
   noReadings: 'No readings from last week to try this on',
   nextRuns: 'Next runs',
+  inactiveRuns: 'When it would run, if it were on',
   noNextRuns: "No run is coming up. The sun doesn't rise or set here for a while.",
   failed: "Couldn't load the preview",
 };
@@ -140,6 +139,7 @@ export const test = {
   wouldSkipReason: '{{reasons}}. The test runs anyway.',
   wouldRun: 'The conditions hold, so a real run would go ahead now.',
   resultTitle: 'Test result',
+  unsavedSequence: 'To stop it after closing this, switch off the open valve on Home.',
   continues: 'The test carries on if you close this.',
 };
 

@@ -11,7 +11,6 @@ export const routines = {
   emptyViewerMessage: 'Routines that an Owner or Operator sets up will show here.',
   neverRan: "Hasn't run yet",
   off: 'Off',
-  on: 'On',
   nextRun: 'Next {{time}}',
   pausedUntil: 'Paused until {{time}}',
   dayAndTime: '{{day}} at {{time}}',

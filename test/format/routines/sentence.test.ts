@@ -61,6 +61,11 @@ describe('summarizeTrigger', () => {
     });
   });
 
+  it('does not present a cached reading as current', () => {
+    const offlineContext = createTestContext({ isOffline: true });
+    expect(summarizeTrigger(offlineContext, drySoilTrigger).subtitle).toContain('last read 21.5 %');
+  });
+
   it('does not present a stale reading as current', () => {
     const latestReadings = [createReading('soil_moisture', 30, { isStale: true })];
     const staleContext = createTestContext({ devices: [createSensor({ latestReadings })] });

@@ -12,7 +12,13 @@ import { PartSection } from './PartSection';
 import { PreviewCard } from './PreviewCard';
 import { actionSheets, conditionSheets, triggerSheets } from './sheets/sheetsByType';
 
-export function DraftSections({ form }: { form: Form<RoutineDraft> }): ReactNode {
+interface DraftSectionsProps {
+  form: Form<RoutineDraft>;
+  /** Whether the saved routine is paused or switched off. */
+  isInactive: boolean;
+}
+
+export function DraftSections({ form, isInactive }: DraftSectionsProps): ReactNode {
   const { t } = useTranslation();
   const { trigger, conditions, actions, cooldownMin } = form.values;
   const usesForecast = [trigger, ...conditions].some(
@@ -65,7 +71,9 @@ export function DraftSections({ form }: { form: Form<RoutineDraft> }): ReactNode
           onChange={(value) => void form.setFieldValue('cooldownMin', value)}
         />
       )}
-      {trigger && <PreviewCard trigger={trigger} cooldownMin={cooldownMin} />}
+      {trigger && (
+        <PreviewCard isInactive={isInactive} trigger={trigger} cooldownMin={cooldownMin} />
+      )}
     </>
   );
 }

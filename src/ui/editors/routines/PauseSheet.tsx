@@ -9,6 +9,7 @@ import { ListCard } from '../../components/Card';
 import { ErrorText } from '../../components/ErrorText';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
+import { useToast } from '../../components/Toast';
 import { useNow } from '../../hooks/useNow';
 
 const DAY_MS = 86_400_000;
@@ -18,11 +19,16 @@ export function PauseSheet(props: { routineId: string; onClose: () => void }): R
   const { routineId, onClose } = props;
   const { t } = useTranslation();
   const context = useRoutineContext();
+  const { showToast } = useToast();
   const nowMs = useNow(60_000);
   const { pauseRoutine } = useRoutineRequests();
   const pause = useMutation({
     mutationFn: (days: PauseDays) => pauseRoutine(routineId, days),
-    onSuccess: onClose,
+    onSuccess: ({ pausedUntil }) => {
+      onClose();
+      if (pausedUntil)
+        showToast(t('routines.pausedUntil', { time: formatDayAndTime(context, pausedUntil) }));
+    },
   });
   return (
     <Sheet

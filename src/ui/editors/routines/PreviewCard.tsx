@@ -14,15 +14,25 @@ import { ReplayChart } from './ReplayChart';
 interface PreviewProps {
   trigger: Trigger;
   cooldownMin: number;
+  /** True for a routine that is paused or switched off, whose next runs will not happen. */
+  isInactive: boolean;
 }
 
-function NextRunsCard({ nextRuns }: { nextRuns: string[] }): ReactNode {
+function NextRunsCard({
+  nextRuns,
+  isInactive,
+}: {
+  nextRuns: string[];
+  isInactive: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const context = useRoutineContext();
   const note = nextRuns.length > 0 ? context.time.timeZoneNote : t('routines.preview.noNextRuns');
   return (
     <Card>
-      <Text variant="bodyStrong">{t('routines.preview.nextRuns')}</Text>
+      <Text variant="bodyStrong">
+        {t(isInactive ? 'routines.preview.inactiveRuns' : 'routines.preview.nextRuns')}
+      </Text>
       {nextRuns.map((at) => (
         <Text key={at} color="textSecondary">
           {capitalize(formatDayAndTime(context, at))}
@@ -37,7 +47,7 @@ function NextRunsCard({ nextRuns }: { nextRuns: string[] }): ReactNode {
   );
 }
 
-function LoadedPreview({ trigger, cooldownMin }: PreviewProps): ReactNode {
+function LoadedPreview({ trigger, cooldownMin, isInactive }: PreviewProps): ReactNode {
   const { t } = useTranslation();
   const { data, isError, refetch } = usePreviewQuery(trigger, cooldownMin);
   if (!data) {
@@ -49,7 +59,8 @@ function LoadedPreview({ trigger, cooldownMin }: PreviewProps): ReactNode {
     );
   }
   const { replay, nextRuns } = data;
-  if (!replay || trigger.type !== 'sensor') return <NextRunsCard nextRuns={nextRuns} />;
+  if (!replay || trigger.type !== 'sensor')
+    return <NextRunsCard nextRuns={nextRuns} isInactive={isInactive} />;
   if (replay.points.length === 0) {
     return <Notice icon="chart-line" message={t('routines.preview.noReadings')} />;
   }

@@ -101,7 +101,10 @@ export function RoutineEditor({ initialDraft, routine }: RoutineEditorProps): Re
     >
       {!canControl && <Notice icon="eye-outline" message={t('routines.editor.readOnly')} />}
       {routine && <StatusNotice routine={routine} />}
-      <DraftSections form={form} />
+      <DraftSections
+        form={form}
+        isInactive={routine ? !routine.enabled || routine.pausedUntil !== null : false}
+      />
       {routine && <SavedRoutineActions routine={routine} onDeleted={returnToList} />}
       {openSheet === 'rename' && (
         <RenameSheet

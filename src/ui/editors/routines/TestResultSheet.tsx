@@ -7,6 +7,7 @@ import type { RoutineRun } from '../../../protocol/routineTypes';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ErrorText } from '../../components/ErrorText';
+import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { OutcomeRows } from '../../screens/routines/OutcomeRows';
 import { isSequenceRunning, StopRunButton } from '../../screens/routines/StopRunButton';
@@ -35,6 +36,9 @@ export function TestResultSheet({ startedRun, onClose }: TestResultSheetProps): 
       <Card aria-live="polite">
         <OutcomeRows outcomes={run.actions} />
       </Card>
+      {isSequenceRunning(run) && !run.routineId && (
+        <Notice message={t('routines.test.unsavedSequence')} />
+      )}
     </Sheet>
   );
 }

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsOffline } from '../../../app/connectivity';
 import { usePermissions } from '../../../app/currentSite';
 import { useRoutineContext } from '../../../app/routineContext';
 import { useRoutineRequests } from '../../../app/routines';
 import { describeRoutine } from '../../../format/routines/sentence';
+import { attachUnits } from '../../../format/routines/text';
 import type { Routine } from '../../../protocol/routineTypes';
 import { Card, Divider } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
@@ -40,7 +40,6 @@ function RoutineSwitch({ routine }: { routine: Routine }): ReactNode {
 }
 
 export function RoutineCard({ routine }: { routine: Routine }): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const context = useRoutineContext();
   const { canControl } = usePermissions();
@@ -59,22 +58,12 @@ export function RoutineCard({ routine }: { routine: Routine }): ReactNode {
           <View style={styles.texts}>
             <Text variant="bodyStrong">{name}</Text>
             <Text variant="caption" color="textSecondary">
-              {describeRoutine(context, routine)}
+              {attachUnits(describeRoutine(context, routine))}
             </Text>
           </View>
         </Touchable>
-        {canControl ? (
-          // The key keeps a recycled card from showing another routine's pending change.
-          <RoutineSwitch key={id} routine={routine} />
-        ) : (
-          <Text
-            variant="captionStrong"
-            color={enabled ? 'accent' : 'textSecondary'}
-            style={styles.state}
-          >
-            {t(enabled ? 'routines.on' : 'routines.off')}
-          </Text>
-        )}
+        {/* The key keeps a recycled card from showing another routine's pending change. */}
+        {canControl && <RoutineSwitch key={id} routine={routine} />}
       </View>
       {sequenceProgress && (
         <SequenceProgress
@@ -100,5 +89,4 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
   },
   texts: { flex: 1, gap: 2 },
-  state: { paddingTop: spacing.md },
 });

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useRoutineContext } from '../../../app/routineContext';
 import { describeRun } from '../../../format/routines/runs';
 import { describeNextRun, getRoutineStatus } from '../../../format/routines/status';
-import { joinDetails } from '../../../format/routines/text';
+import { attachUnits, joinDetails } from '../../../format/routines/text';
 import type { Routine } from '../../../protocol/routineTypes';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
@@ -25,7 +25,10 @@ export function RoutineCardFooter({ routine }: { routine: Routine }): ReactNode 
   const { id, name, lastRun, nextRunAt } = routine;
   const lastRunText = lastRun ? describeRun(context, lastRun) : t('routines.neverRan');
   const status = getRoutineStatus(context, routine);
-  const nextRunText = nextRunAt && !status ? describeNextRun(context, nextRunAt, nowMs) : null;
+  const scheduleText = routine.enabled
+    ? nextRunAt && describeNextRun(context, nextRunAt, nowMs)
+    : t('routines.off');
+  const nextRunText = status ? null : scheduleText;
   const summary = joinDetails(lastRunText, nextRunText, status?.text);
 
   return (
@@ -38,7 +41,7 @@ export function RoutineCardFooter({ routine }: { routine: Routine }): ReactNode 
         <View style={styles.line}>
           <Icon {...(lastRun ? getRunIcon(lastRun) : NO_RUN_ICON)} size={18} />
           <Text variant="caption" style={styles.text}>
-            {lastRunText}
+            {attachUnits(lastRunText)}
           </Text>
           {nextRunText ? (
             <Text variant="caption" color="textSecondary" align="right" style={styles.nextRun}>

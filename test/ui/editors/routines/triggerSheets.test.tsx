@@ -16,7 +16,7 @@ const heatTrigger = { ...drySoilTrigger, metric: 'temperature', operator: '>', v
 
 async function changeTriggerType(typeName) {
   await pressButton(/^Soil moisture is below/);
-  await pressButton('Use something else');
+  await pressButton('Use something else instead');
   await pressButton(typeName);
 }
 

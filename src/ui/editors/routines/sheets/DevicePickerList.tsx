@@ -11,6 +11,10 @@ export interface DeviceChoice {
   onSelect: (device: ZonedDevice) => void;
 }
 
+export function sortKindFirst(devices: ZonedDevice[], kind: ZonedDevice['kind']): ZonedDevice[] {
+  return [...devices].sort((a, b) => Number(b.kind === kind) - Number(a.kind === kind));
+}
+
 export function DevicePickerList({ devices, selectedId, onSelect }: DeviceChoice): ReactNode {
   const { t } = useTranslation();
   return (

@@ -40,7 +40,6 @@ export function OutputPartSheet<Values extends { deviceId: string }>(
     >
       <ListCard>
         <DeviceRow
-          label={t('routines.fields.device')}
           deviceId={deviceId}
           error={form.getError('deviceId')}
           onPress={() => setIsChoosingDevice(true)}

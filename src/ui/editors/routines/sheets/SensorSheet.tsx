@@ -9,7 +9,7 @@ import { Chip, ChipRow } from '../../../components/Chip';
 import { SwitchRow } from '../../../components/ListRow';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useForm } from '../../../hooks/useForm';
-import type { DeviceChoice } from './DevicePickerList';
+import { sortKindFirst, type DeviceChoice } from './DevicePickerList';
 import { DeviceRow } from './DeviceRow';
 import { LimitField } from './LimitField';
 import { MinutesField } from './MinutesField';
@@ -35,7 +35,9 @@ export function SensorSheet({ part, onDone, exits, isCondition }: SensorSheetPro
   const [isChoosingDevice, setIsChoosingDevice] = useState(!device);
   const deviceChoice: DeviceChoice = {
     title: t('routines.fields.chooseSensor'),
-    devices: context.devices.filter((candidate) => candidate.metrics.length > 0),
+    devices: sortKindFirst(context.devices, 'sensor').filter(
+      (candidate) => candidate.metrics.length > 0,
+    ),
     selectedId: deviceId,
     onSelect: (sensor) => {
       const nextMetric = metric && sensor.metrics.includes(metric) ? metric : sensor.metrics[0]!;
@@ -53,7 +55,7 @@ export function SensorSheet({ part, onDone, exits, isCondition }: SensorSheetPro
     >
       <ListCard>
         <DeviceRow
-          label={metric ? metrics.getLabel(metric) : t('routines.fields.sensor')}
+          detail={metric && metrics.getLabel(metric)}
           deviceId={deviceId}
           error={form.getError('deviceId')}
           onPress={() => setIsChoosingDevice(true)}

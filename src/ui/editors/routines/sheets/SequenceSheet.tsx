@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { array, object } from 'yup';
 import { useRoutineContext } from '../../../../app/routineContext';
-import { getDeviceName, type ZonedDevice } from '../../../../format/routines/context';
+import { getDeviceName } from '../../../../format/routines/context';
 import type { ActionOf } from '../../../../protocol/routineTypes';
 import { ListCard } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
@@ -12,7 +12,7 @@ import { SectionLabel } from '../../../components/SectionLabel';
 import { useForm } from '../../../hooks/useForm';
 import { durationSchema, readNumber } from '../../numberFields';
 import { MAX_STEP_COUNT } from '../limits';
-import type { DeviceChoice } from './DevicePickerList';
+import { sortKindFirst, type DeviceChoice } from './DevicePickerList';
 import { PartSheet, type PartSheetProps } from './PartSheet';
 import { SequenceStepRow } from './SequenceStepRow';
 
@@ -25,10 +25,6 @@ const validationSchema = object({
     translate('routines.sequence.stepRequired'),
   ),
 });
-
-function sortKindFirst(devices: ZonedDevice[], kind: ZonedDevice['kind']): ZonedDevice[] {
-  return [...devices].sort((a, b) => Number(b.kind === kind) - Number(a.kind === kind));
-}
 
 export function SequenceSheet(props: PartSheetProps<ActionOf<'sequence'>>): ReactNode {
   const { part, onDone, exits } = props;
