@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { addDays } from '../clock.js';
 import type { Database } from '../database/database.js';
 import { METRICS } from '../devices/metricCatalog.js';
 import type { PageQuery } from '../http/pagination.js';
@@ -10,12 +11,14 @@ import {
   type LogFilter,
 } from './logFilter.js';
 
+const RECENT_DAYS = 2;
+
 /**
  * One entry per device and timestamp, newest first; its sequence number is the device's.
  *
  * Readings have no index on time alone, which would slow ingestion. So the query probes each
  * series for its newest reading, keeps the `limit` devices with the newest, and reads only those.
- * The rollup check spares a series without readings in the range a probe of every partition.
+ * A probe tries the last days first, and the older partitions only if the rollups show readings.
  */
 export async function listReadingEntries(
   database: Database,
@@ -24,17 +27,21 @@ export async function listReadingEntries(
 ): Promise<EntryOf<'reading'>[]> {
   const cursorEnd = cursor && new Date(cursor.at.getTime() + 1);
   const range = { ...filter, end: cursorEnd && cursorEnd < filter.end ? cursorEnd : filter.end };
-  const isCandidate = sql`${matchSeriesReadings(range)} AND ${matchBeforeCursor('at', 'series.sequenceNumber', cursor)}`;
+  const isBeforeCursor = matchBeforeCursor('at', 'series.sequenceNumber', cursor);
+  const isCandidate = sql`${matchSeriesReadings(range)} AND ${isBeforeCursor}`;
 
   const { rows } = await sql<Omit<EntryOf<'reading'>, 'id' | 'type'>>`
     WITH series AS (${selectSeries(filter)}),
     newest_devices AS (
       SELECT device_id, max(at) AS newest_at
-      FROM series, LATERAL (
-        SELECT at FROM readings
-        WHERE ${isCandidate} AND EXISTS (SELECT FROM hourly_readings WHERE ${matchSeriesRollups(range)})
-        ORDER BY at DESC LIMIT 1
-      ) AS newest
+      FROM series, LATERAL (SELECT coalesce(
+        (SELECT at FROM readings WHERE ${isCandidate} AND at >= ${addDays(range.end, -RECENT_DAYS)}
+          ORDER BY at DESC LIMIT 1),
+        (SELECT at FROM readings
+          WHERE ${isCandidate} AND EXISTS (SELECT FROM hourly_readings WHERE ${matchSeriesRollups(range)})
+          ORDER BY at DESC LIMIT 1)
+      ) AS at OFFSET 0) AS newest
+      WHERE at IS NOT NULL
       GROUP BY device_id, sequence_number
       ORDER BY newest_at DESC, sequence_number DESC LIMIT ${limit}
     ),

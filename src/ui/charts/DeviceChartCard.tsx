@@ -40,6 +40,8 @@ export function DeviceChartCard({ device, thresholds }: DeviceChartCardProps): R
     return device.hasOutput && <RunTimeCard deviceId={device.id} range={lastWeek} />;
   }
 
+  // The device screen lists the values of a sensor with several metrics above this card.
+  const hasHeader = device.hasOutput || device.metrics.length === 1;
   return (
     <Card>
       {device.metrics.length > 1 && (
@@ -54,7 +56,7 @@ export function DeviceChartCard({ device, thresholds }: DeviceChartCardProps): R
           ))}
         </ChipRow>
       )}
-      <CurrentValue device={device} metric={metric} />
+      {hasHeader && <CurrentValue device={device} metric={metric} />}
       <MetricChart
         key={metric + range}
         deviceId={device.id}

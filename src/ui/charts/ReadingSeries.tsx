@@ -2,7 +2,10 @@ import type { ReactNode } from 'react';
 import { Circle, G, Line } from 'react-native-svg';
 import { VictoryArea } from 'victory-native/lib/components/victory-area';
 import { VictoryLine } from 'victory-native/lib/components/victory-line';
+import { Area } from 'victory-native/lib/components/victory-primitives/area';
+import { Curve } from 'victory-native/lib/components/victory-primitives/curve';
 import { useTheme } from '../theme/theme';
+import { ChartPath } from './ChartPath';
 import type { Plot } from './plot';
 import type { SeriesPoint } from './series';
 
@@ -24,20 +27,27 @@ export function ReadingSeries({
     .filter((segment) => segment.length > 1)
     .flatMap((segment) => [...segment, { x: segment.at(-1)?.x, y: null, min: null, max: null }]);
   const shared = { ...plot.victoryProps, data, groupComponent: <G /> };
+  const area = <Area pathComponent={<ChartPath />} />;
 
   return (
     <>
       {data.length > 0 && (
         <>
-          <VictoryArea {...shared} style={{ data: { fill: color, fillOpacity: FILL_OPACITY } }} />
           <VictoryArea
             {...shared}
+            dataComponent={area}
+            style={{ data: { fill: color, fillOpacity: FILL_OPACITY } }}
+          />
+          <VictoryArea
+            {...shared}
+            dataComponent={area}
             y="max"
             y0="min"
             style={{ data: { fill: color, fillOpacity: BAND_OPACITY } }}
           />
           <VictoryLine
             {...shared}
+            dataComponent={<Curve pathComponent={<ChartPath />} />}
             style={{ data: { stroke: color, strokeWidth: 1.75, strokeLinejoin: 'round' } }}
           />
         </>

@@ -2,19 +2,21 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { G } from 'react-native-svg';
 import { VictoryBar } from 'victory-native/lib/components/victory-bar';
+import { Bar } from 'victory-native/lib/components/victory-primitives/bar';
 import { useRunTimeQuery, type DateRange, type RunTime } from '../../app/charts';
 import { formatDuration, formatLocalDate, formatWeekday } from '../../format/time';
 import { Card } from '../components/Card';
 import { useTheme } from '../theme/theme';
 import { ChartFrame } from './ChartFrame';
 import { ChartHeader } from './ChartHeader';
+import { ChartPath } from './ChartPath';
 import { ChartQueryView } from './ChartQueryView';
 import { formatRecentRunTime, formatRunTime } from './runTimeText';
-import { getValueTicks, type Tick } from './ticks';
+import { formatDateTick, getValueTicks, type Tick } from './ticks';
 
 const MAX_BAR_WIDTH = 28;
 const BAR_WIDTH_RATIO = 0.7;
-const MAX_DATE_TICK_COUNT = 3;
+const MAX_DATE_TICK_COUNT = 4;
 
 type Days = RunTime['days'];
 
@@ -80,6 +82,7 @@ function RunTimeChart({ days }: { days: Days }): ReactNode {
           <VictoryBar
             {...plot.victoryProps}
             groupComponent={<G />}
+            dataComponent={<Bar pathComponent={<ChartPath />} />}
             data={points.filter(({ y }) => y > 0)}
             barWidth={barWidth}
             cornerRadius={barWidth / 6}
@@ -99,7 +102,7 @@ function getDayTicks(days: Days): Tick[] {
     const isoWeekday = new Date(date).getUTCDay() || 7;
     return {
       value: index,
-      label: hasWeekdayLabels ? formatWeekday(isoWeekday) : formatLocalDate(date),
+      label: hasWeekdayLabels ? formatWeekday(isoWeekday) : formatDateTick(new Date(date)),
     };
   });
 }

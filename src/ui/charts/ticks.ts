@@ -1,5 +1,6 @@
+import { t } from 'i18next';
 import type { ChartRange } from '../../app/charts';
-import { formatLocalDate, formatTime, formatWeekday, getLocalDate } from '../../format/time';
+import { formatTime, formatWeekday, getLocalDate } from '../../format/time';
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
@@ -56,6 +57,12 @@ function getUtcOffsetMs(atMs: number, timeZone: string): number {
 
 function formatTick(wallTime: Date, range: ChartRange): string {
   if (range === '7d') return formatWeekday(wallTime.getUTCDay() || 7);
-  if (range === '30d') return formatLocalDate(wallTime.toISOString().slice(0, 10));
+  if (range === '30d') return formatDateTick(wallTime);
   return formatTime(wallTime.getTime(), 'UTC');
+}
+
+/** "3 Sep": an axis has no room for the year. */
+export function formatDateTick(utcDate: Date): string {
+  const month = t('time.months', { returnObjects: true })[utcDate.getUTCMonth()];
+  return t('time.date', { day: utcDate.getUTCDate(), month });
 }

@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+import { Path, type PathProps } from 'react-native-svg';
+
+type PathStyle = Pick<
+  PathProps,
+  'fill' | 'fillOpacity' | 'stroke' | 'strokeWidth' | 'strokeLinejoin'
+>;
+
+/** Victory's `pathComponent`, without accessibility properties: `ChartFrame` labels the chart. */
+export function ChartPath({ d, style }: { d?: string; style?: PathStyle }): ReactNode {
+  const { fill, fillOpacity, stroke, strokeWidth, strokeLinejoin } = style ?? {};
+  return <Path d={d} {...{ fill, fillOpacity, stroke, strokeWidth, strokeLinejoin }} />;
+}
