@@ -31,3 +31,6 @@ CREATE TABLE latest_readings (
 
 -- The first message after the claim, or after the last time offline.
 ALTER TABLE device_liveness ADD COLUMN online_since timestamptz;
+
+-- Ingestion checks each sender against the few revoked serials.
+CREATE INDEX ON inventory (serial) WHERE revoked_at IS NOT NULL;

@@ -3,12 +3,13 @@ import { OUTBOX_CHANNEL } from './commands/outbox.js';
 import { createDatabase } from './database/database.js';
 import type { Dependencies } from './dependencies.js';
 import { startDeviceLink } from './ingest/deviceLink.js';
+import { MAX_SHARD_COUNT } from './ingest/telemetryShards.js';
 import { startJobRunner } from './jobs/jobRunner.js';
 import { startScheduler, type Scheduler } from './jobs/scheduler.js';
 import type { MqttSettings } from './mqtt/connection.js';
 
-/** One connection each for the two ingestion queues, the two publishers and the eight schedules. */
-const DEVICE_POOL_SIZE = 12;
+/** The telemetry shards, and one each for the control queue, two publishers and eight schedules. */
+const DEVICE_POOL_SIZE = MAX_SHARD_COUNT + 11;
 const QUEUE_POOL_SIZE = 10;
 
 /** The work that only the elected server does. */

@@ -1,8 +1,15 @@
+import { sql } from 'kysely';
 import type { Database } from '../database/database.js';
-import { matchAny } from '../database/sqlFragments.js';
 import type { Reading } from '../readings/reading.js';
 import type { ReceivedMessage } from './messageQueue.js';
 import { parseTelemetryMessage } from './telemetryMessage.js';
+
+interface Sender {
+  serial: string;
+  id: string;
+  metrics: string[];
+  heartbeatSec: number;
+}
 
 export interface IncomingReading extends Reading {
   heartbeatSec: number;
@@ -25,15 +32,7 @@ export async function extractReadings(
   database: Database,
   messages: ReceivedMessage[],
 ): Promise<TelemetryBatch> {
-  const devices = await database
-    .selectFrom('devices')
-    .innerJoin('inventory', 'inventory.serial', 'devices.serial')
-    .select(['devices.serial', 'id', 'devices.metrics', 'heartbeatSec'])
-    .where(matchAny('devices.serial', [...new Set(messages.map(({ serial }) => serial))]))
-    .where('revokedAt', 'is', null)
-    .execute();
-  const devicesBySerial = new Map(devices.map((device) => [device.serial, device]));
-
+  const devicesBySerial = await findSenders(database, messages);
   const deviceIds = new Set<string>();
   const readings: IncomingReading[] = [];
   const messageDropReasons: string[] = [];
@@ -60,4 +59,18 @@ export async function extractReadings(
     }
   }
   return { deviceIds: [...deviceIds], readings, messageDropReasons, valueDropReasons };
+}
+
+/** Answers with one JSON value, which is decoded several times faster than a row for each device. */
+async function findSenders(
+  database: Database,
+  messages: ReceivedMessage[],
+): Promise<Map<string, Sender>> {
+  const { rows } = await sql<{ senders: Sender[] | null }>`
+    SELECT json_agg(sender) AS senders FROM (
+      SELECT serial, id, metrics, heartbeat_sec AS "heartbeatSec" FROM devices
+      WHERE serial = ANY(${messages.map(({ serial }) => serial)})
+        AND serial NOT IN (SELECT serial FROM inventory WHERE revoked_at IS NOT NULL)
+    ) AS sender`.execute(database);
+  return new Map(rows[0]!.senders?.map((sender) => [sender.serial, sender]));
 }

@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import type { Database, Transaction } from '../database/database.js';
+import { matchAny } from '../database/sqlFragments.js';
 import type { Metric } from '../devices/metricCatalog.js';
-import { getSeriesKey, type Reading, type Series } from './reading.js';
+import { getSeriesKey, listDeviceIds, type Reading, type Series } from './reading.js';
 import { selectReadingRows } from './readingRows.js';
 
 export function getLatestReading(
@@ -55,18 +56,16 @@ function isBackfill(at: Date, latestAt: Date): boolean {
 }
 
 /** The latest values that can make one of `readings` backfill. Usually there are none. */
-async function findNewerLatestReadings(
+function findNewerLatestReadings(
   transaction: Transaction,
   readings: Reading[],
 ): Promise<Reading[]> {
-  const oldestReadings = new Map<string, Reading>();
-  for (const reading of readings) {
-    const oldest = oldestReadings.get(reading.deviceId);
-    if (!oldest || reading.at < oldest.at) oldestReadings.set(reading.deviceId, reading);
-  }
-  const { rows } = await sql<Reading>`
-    SELECT latest.* FROM (${selectReadingRows([...oldestReadings.values()])}) AS oldest
-    JOIN latest_readings AS latest ON latest.device_id = oldest.device_id AND latest.at > oldest.at
-  `.execute(transaction);
-  return rows;
+  const oldestMs = readings.reduce((timeMs, { at }) => Math.min(timeMs, at.getTime()), Infinity);
+  return transaction
+    .selectFrom('latestReadings')
+    .selectAll()
+    .where(matchAny('deviceId', listDeviceIds(readings)))
+    .where('at', '>', new Date(oldestMs))
+    .$narrowType<{ metric: Metric }>()
+    .execute();
 }

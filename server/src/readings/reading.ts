@@ -14,3 +14,9 @@ export interface Reading extends Series {
 export function getSeriesKey({ deviceId, metric }: Series): string {
   return deviceId + metric;
 }
+
+export function listDeviceIds(seriesList: Series[]): string[] {
+  const deviceIds = new Set<string>();
+  for (const { deviceId } of seriesList) deviceIds.add(deviceId);
+  return [...deviceIds];
+}

@@ -1,8 +1,7 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { raiseAlerts, resolveAlerts, type AlertRequest } from '../alerts/raiseAlerts.js';
 import { runTransaction, type Database, type Transaction } from '../database/database.js';
 import type { FailSafeMode } from '../database/schema.generated.js';
-import { matchAny } from '../database/sqlFragments.js';
 import { staleIntervalExpression } from '../readings/staleInterval.js';
 
 interface OfflineDevice {
@@ -18,17 +17,14 @@ interface OfflineDevice {
  * Locks the devices' liveness rows in id order, which prevents deadlocks. The lock serialises a
  * device's ingestion with its offline check and with changes to its thresholds.
  */
-export function lockLiveness(
-  transaction: Transaction,
-  deviceIds: string[],
-): Promise<{ deviceId: string; isOffline: boolean }[]> {
-  return transaction
-    .selectFrom('deviceLiveness')
-    .select(['deviceId', 'isOffline'])
-    .where(matchAny('deviceId', deviceIds))
-    .orderBy('deviceId')
-    .forNoKeyUpdate()
-    .execute();
+function selectLockedLiveness(deviceIds: string[]): RawBuilder<unknown> {
+  return sql`
+    SELECT device_id, is_offline FROM device_liveness WHERE device_id = ANY(${deviceIds})
+    ORDER BY device_id FOR NO KEY UPDATE`;
+}
+
+export async function lockLiveness(transaction: Transaction, deviceIds: string[]): Promise<void> {
+  await selectLockedLiveness(deviceIds).execute(transaction);
 }
 
 /**
@@ -40,17 +36,20 @@ export async function recordHeartbeats(
   deviceIds: string[],
   now: Date,
 ): Promise<Set<string>> {
-  const rows = await lockLiveness(transaction, deviceIds);
-  await sql`
-    UPDATE device_liveness SET
-      last_seen_at = greatest(last_seen_at, ${now}), is_offline = false,
-      online_since = CASE WHEN is_offline OR online_since IS NULL THEN ${now} ELSE online_since END
-    WHERE device_id = ANY(${deviceIds})`.execute(transaction);
-  const causeKeys = rows
-    .filter(({ isOffline }) => isOffline)
-    .map(({ deviceId }) => getOfflineCauseKey(deviceId));
-  await resolveAlerts(transaction, causeKeys, now);
-  return new Set(rows.map(({ deviceId }) => deviceId));
+  const { rows } = await sql<{ existingIds: string[] | null; offlineIds: string[] | null }>`
+    WITH locked AS (${selectLockedLiveness(deviceIds)}),
+    updated AS (
+      UPDATE device_liveness AS liveness SET
+        last_seen_at = greatest(last_seen_at, ${now}), is_offline = false,
+        online_since = CASE WHEN locked.is_offline THEN ${now} ELSE coalesce(online_since, ${now}) END
+      FROM locked WHERE liveness.device_id = locked.device_id
+    )
+    SELECT json_agg(device_id) AS existing_ids,
+      json_agg(device_id) FILTER (WHERE is_offline) AS offline_ids
+    FROM locked`.execute(transaction);
+  const { existingIds, offlineIds } = rows[0]!;
+  await resolveAlerts(transaction, offlineIds?.map(getOfflineCauseKey) ?? [], now);
+  return new Set(existingIds);
 }
 
 /** Marks devices offline after 3 heartbeats of silence, counted from `monitoredSince` at the earliest. */

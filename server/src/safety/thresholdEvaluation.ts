@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Transaction } from '../database/database.js';
-import type { Metric } from '../devices/metricCatalog.js';
-import { getSeriesKey } from '../readings/reading.js';
+import { matchAny } from '../database/sqlFragments.js';
+import type { Series } from '../readings/reading.js';
 import {
   openBreaches,
   saveBreachProgress,
@@ -18,11 +18,9 @@ import {
   type Observation,
 } from './thresholdRules.js';
 
-type DeviceObservation = Observation & { deviceId: string; metric: Metric };
+type DeviceObservation = Observation & Series;
 
 interface LimitRow extends Limit, LimitKey, Breach {
-  deviceId: string;
-  metric: Metric;
   isBreached: boolean;
 }
 
@@ -35,21 +33,15 @@ export async function evaluateThresholds(
   observations: DeviceObservation[],
   now: Date,
 ): Promise<Lockout[]> {
-  const observationsBySeries = new Map<string, DeviceObservation[]>();
-  for (const observation of observations) {
-    const key = getSeriesKey(observation);
-    const series = observationsBySeries.get(key);
-    if (series) series.push(observation);
-    else observationsBySeries.set(key, [observation]);
-  }
+  const observationsByThresholdId = await findAffectedThresholds(transaction, observations);
+  if (observationsByThresholdId.size === 0) return [];
 
   const crossings: Crossing[] = [];
   const progress: BreachProgress[] = [];
-  const deviceIds = [...new Set(observations.map(({ deviceId }) => deviceId))];
-  for (const row of await loadLimits(transaction, deviceIds)) {
+  for (const row of await loadLimits(transaction, [...observationsByThresholdId.keys()])) {
     const { thresholdId, limitType, limit, insideSince, lastInsideAt } = row;
     let breach = row.isBreached ? { insideSince, lastInsideAt } : null;
-    for (const observation of observationsBySeries.get(getSeriesKey(row)) ?? []) {
+    for (const observation of observationsByThresholdId.get(thresholdId) ?? []) {
       const nextBreach = applyObservation(row, breach, observation);
       if (nextBreach && !breach) {
         crossings.push({ thresholdId, limitType, limit, value: observation.value });
@@ -66,9 +58,36 @@ export async function evaluateThresholds(
   return lockouts;
 }
 
-async function loadLimits(transaction: Transaction, deviceIds: string[]): Promise<LimitRow[]> {
+/** The observations of each threshold that is breached, or that one of them lies outside of. */
+async function findAffectedThresholds(
+  transaction: Transaction,
+  observations: DeviceObservation[],
+): Promise<Map<string, DeviceObservation[]>> {
+  const observationsByDeviceId = new Map<string, DeviceObservation[]>();
+  for (const observation of observations) {
+    const deviceObservations = observationsByDeviceId.get(observation.deviceId);
+    if (deviceObservations) deviceObservations.push(observation);
+    else observationsByDeviceId.set(observation.deviceId, [observation]);
+  }
+  const thresholds = await transaction
+    .selectFrom('thresholds')
+    .select(['id', 'deviceId', 'metric', 'min', 'max'])
+    .select(sql<boolean>`id IN (SELECT threshold_id FROM threshold_breaches)`.as('isBreached'))
+    .where(matchAny('deviceId', [...observationsByDeviceId.keys()]))
+    .execute();
+
+  const affected = new Map<string, DeviceObservation[]>();
+  for (const { id, deviceId, metric, min, max, isBreached } of thresholds) {
+    const series = observationsByDeviceId.get(deviceId)!.filter((item) => item.metric === metric);
+    const isCrossed = series.some(({ value }) => value < (min ?? value) || value > (max ?? value));
+    if (isBreached || isCrossed) affected.set(id, series);
+  }
+  return affected;
+}
+
+async function loadLimits(transaction: Transaction, thresholdIds: string[]): Promise<LimitRow[]> {
   const { rows } = await sql<LimitRow>`
-    SELECT thresholds.id AS threshold_id, thresholds.device_id, metric, side.limit_type, side.limit,
+    SELECT thresholds.id AS threshold_id, side.limit_type, side.limit,
       heartbeat_sec, is_dry_run_limit,
       (SELECT changed_at FROM device_outputs
        WHERE is_dry_run_limit AND device_id = devices.id AND is_on) AS output_on_since,
@@ -81,6 +100,6 @@ async function loadLimits(transaction: Transaction, deviceIds: string[]): Promis
     ) AS side(limit_type, "limit", is_dry_run_limit)
     LEFT JOIN threshold_breaches AS breach
       ON breach.threshold_id = thresholds.id AND breach.limit_type = side.limit_type
-    WHERE thresholds.device_id = ANY(${deviceIds}) AND side.limit IS NOT NULL`.execute(transaction);
+    WHERE thresholds.id = ANY(${thresholdIds}) AND side.limit IS NOT NULL`.execute(transaction);
   return rows;
 }
