@@ -31,7 +31,8 @@ export const routines = {
     nothingSwitched: 'Nothing was switched',
     runNow: 'Run now',
     runNowTitle: 'Run “{{name}}” now?',
-    runNowMessage: 'This does all of the following once, without checking the conditions.',
+    runNowMessage:
+      'This does all of the following once, even what already worked, without checking the conditions.',
   },
 };
 
