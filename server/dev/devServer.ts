@@ -22,6 +22,7 @@ import type { DevSettings } from './settings.js';
 import { loadDevAuthority } from './storedAuthority.js';
 
 const FROM_ADDRESS = 'Steading <steading@example.com>';
+const STANDBY_WARNING_DELAY_MS = 10_000;
 
 export interface DevServer {
   apiUrl: string;
@@ -52,7 +53,12 @@ export async function startDevServer(settings: DevSettings): Promise<DevServer> 
       trustedProxies: ['loopback'],
     },
   );
+  const standbyTimer = setTimeout(
+    () => logger.warn('Still waiting: is another server using the same DATABASE_URL?'),
+    STANDBY_WARNING_DELAY_MS,
+  );
   await server.waitUntilActive();
+  clearTimeout(standbyTimer);
 
   const fleet = createFleet({ brokerUrl: broker.url, authority, clock });
   const context = {

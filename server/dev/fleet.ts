@@ -9,7 +9,7 @@ import {
 
 const TICK_INTERVAL_MS = 1000;
 
-export type DeviceBehavior = Pick<
+type DeviceBehavior = Pick<
   SimulatedDeviceOptions,
   'serial' | 'readSensors' | 'reportIntervalSec' | 'initialState' | 'switches'
 >;

@@ -6,7 +6,7 @@ import type { DeviceCommand, DeviceConfig, FirmwareState, OutputState } from './
 
 export type Readings = Record<string, number>;
 
-export interface DeviceSwitches {
+interface DeviceSwitches {
   /** Stays connected, but publishes nothing and executes no command. */
   isSilent: boolean;
   /** Executes commands and reports its status, but sends no ack. */

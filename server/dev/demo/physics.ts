@@ -19,7 +19,7 @@ export interface FarmState {
   houseTempC: number;
 }
 
-export type IsOutputOn = (device: DemoDevice) => boolean;
+type IsOutputOn = (device: DemoDevice) => boolean;
 
 /** From -1 to 1, highest at `peakHour` UTC. */
 function getDailyWave(atMs: number, peakHour: number): number {

@@ -79,7 +79,7 @@ export async function seedSite(
   }
   await transaction
     .updateTable('devices')
-    .set(({ ref }) => ({ appliedConfigVersion: ref('configVersion') }))
+    .set((builder) => ({ appliedConfigVersion: builder.ref('configVersion') }))
     .where('siteId', '=', siteId)
     .execute();
   return { siteId, getUserId, getDeviceId: ({ serial }) => getRequired(deviceIds, serial) };

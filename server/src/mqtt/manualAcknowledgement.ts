@@ -18,7 +18,7 @@ interface Delivery {
   isAcknowledged: boolean;
 }
 
-export interface ManualAcknowledgement {
+interface ManualAcknowledgement {
   /** Writes the PUBACKs that are due and leaves later messages on the broker for redelivery. */
   stop(): void;
 }
