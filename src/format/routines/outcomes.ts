@@ -7,7 +7,7 @@ import { joinDetails, type RowText } from './text';
 
 type Outcome = Pick<ActionOutcome, 'status' | 'reason'>;
 
-export interface OutcomeRow extends RowText {
+interface OutcomeRow extends RowText {
   status: ActionOutcome['status'];
   /** True for a valve of the sequence in the row above. */
   isStep?: boolean;

@@ -4,7 +4,7 @@ import { formatDuration, formatWeekday } from '../time';
 import { getDeviceName, type RoutineContext } from './context';
 import { describeCurrentReading, describeSensorTest } from './sensors';
 import { capitalize, joinDetails, type RowText } from './text';
-import { describeRainAmount, summarizeForecastTemperature } from './weather';
+import { describeRainAmount, formatRainLimit, summarizeForecastTemperature } from './weather';
 
 export const ALL_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
@@ -56,7 +56,7 @@ export function describeTrigger(context: RoutineContext, trigger: Trigger): stri
       return `${describeSensorTest(context, trigger)} ${describeHold(trigger)}`.trim();
     case 'rain':
       return t('routines.trigger.rain', {
-        amount: context.metrics.formatLimit('precipitation', trigger.minPrecipMm),
+        amount: formatRainLimit(context, trigger.minPrecipMm),
         hours: trigger.forecastWindowHours,
       });
     case 'forecast_temperature':

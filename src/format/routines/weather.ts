@@ -6,10 +6,17 @@ import type { RowText } from './text';
 
 type ForecastTemperatureTest = TriggerOf<'forecast_temperature'>;
 
+/** A limit that was set in the other unit system is rounded: 5 mm is "0.2 in", not "0.1969 in". */
+export function formatRainLimit({ metrics }: RoutineContext, precipMm: number): string {
+  const text = metrics.formatInput('precipitation', precipMm);
+  const amount = /\.\d{4}/.test(text) ? Number(text).toFixed(2) : text;
+  return `${Number(amount)} ${metrics.getUnit('precipitation')}`;
+}
+
 /** "5 mm or more in the next 12 h" */
-export function describeRainAmount({ metrics }: RoutineContext, test: TriggerOf<'rain'>): string {
+export function describeRainAmount(context: RoutineContext, test: TriggerOf<'rain'>): string {
   return t('routines.weather.rainAmount', {
-    amount: metrics.formatLimit('precipitation', test.minPrecipMm),
+    amount: formatRainLimit(context, test.minPrecipMm),
     hours: test.forecastWindowHours,
   });
 }

@@ -145,6 +145,7 @@ export const progress = {
   stopping_pump: 'Stopping the pump…',
   closing: 'Closing {{name}}…',
   stopping: 'Stopping…',
+  lastKnown: 'Was at {{name}} when last seen',
   step: 'Valve {{number}} of {{total}}',
   stop: 'Stop',
   stopRoutine: 'Stop {{name}}',

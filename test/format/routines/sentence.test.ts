@@ -47,6 +47,8 @@ describe('describeTrigger', () => {
 
   it.each([
     [rain, '0.5 in of rain due within 12 h'],
+    [{ ...rain, minPrecipMm: 5 }, '0.2 in of rain due within 12 h'],
+    [{ ...rain, minPrecipMm: 3.175 }, '0.125 in of rain due within 12 h'],
     [frost, 'Forecast below 35.6 °F'],
   ])('words case %# in imperial units', (trigger, expected) => {
     expect(describeTrigger(createTestContext({ units: 'imperial' }), trigger)).toBe(expected);

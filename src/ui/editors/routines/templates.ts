@@ -15,7 +15,7 @@ import {
   pickSensor,
 } from './templateDevices';
 
-export interface TemplateInput {
+interface TemplateInput {
   devices: ZonedDevice[];
   units: User['units'];
   hasForecasts: boolean;
@@ -144,7 +144,7 @@ const definitions = [
   { id: 'lightsAtSunset', icon: 'lightbulb-outline', build: buildLightsAtSunset },
 ] as const;
 
-export interface Template {
+interface Template {
   icon: IconName;
   hint: string;
   draft: RoutineDraft;

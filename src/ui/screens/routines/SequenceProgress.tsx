@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useIsOffline } from '../../../app/connectivity';
 import { describeSequencePhase, getSequenceFraction } from '../../../format/routines/status';
 import type { Schemas } from '../../../protocol/types';
 import { Text } from '../../components/Text';
@@ -18,6 +19,7 @@ export function SequenceProgress({ routineName, progress }: SequenceProgressProp
   const { t } = useTranslation();
   const styles = useStyles();
   const nowMs = useNow(5_000);
+  const isOffline = useIsOffline();
   const percent = Math.round(getSequenceFraction(progress, nowMs) * 100);
   const stepLabel = t('routines.progress.step', {
     number: Math.max(0, progress.stepIndex) + 1,
@@ -26,8 +28,14 @@ export function SequenceProgress({ routineName, progress }: SequenceProgressProp
   return (
     <View style={styles.container}>
       <View style={styles.labels}>
-        <Text variant="bodyStrong" color="accent" style={styles.phase}>
-          {describeSequencePhase(progress, nowMs)}
+        <Text
+          variant="bodyStrong"
+          color={isOffline ? 'textSecondary' : 'accent'}
+          style={styles.phase}
+        >
+          {isOffline
+            ? t('routines.progress.lastKnown', { name: progress.deviceName })
+            : describeSequencePhase(progress, nowMs)}
         </Text>
         <Text variant="caption" color="textSecondary">
           {stepLabel}
@@ -40,7 +48,7 @@ export function SequenceProgress({ routineName, progress }: SequenceProgressProp
         aria-valuenow={percent}
         style={styles.track}
       >
-        <View style={[styles.fill, { width: `${percent}%` }]} />
+        {!isOffline && <View style={[styles.fill, { width: `${percent}%` }]} />}
       </View>
       <StopRunButton runId={progress.runId} routineName={routineName} />
     </View>

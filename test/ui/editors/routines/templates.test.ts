@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describeRoutine } from '../../../../src/format/routines/sentence';
 import { listTemplates } from '../../../../src/ui/editors/routines/templates';
 import { createDevice, createSensor } from '../../../support/api/deviceFixtures';

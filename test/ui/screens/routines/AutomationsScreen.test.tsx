@@ -90,6 +90,12 @@ describe('running sequence', () => {
     expect(screen.getByText('Valve 2 of 3')).toBeOnTheScreen();
   });
 
+  it('does not count down while offline', async () => {
+    const api = await openList({ sequenceProgress });
+    await act(async () => api.setReachable(false));
+    expect(await screen.findByText('Was at West valve when last seen')).toBeOnTheScreen();
+  });
+
   it('stops in one tap', async () => {
     await openList({ sequenceProgress }, { routineRuns: [createRun({ result: null })] });
     await pressButton('Stop Water when dry');

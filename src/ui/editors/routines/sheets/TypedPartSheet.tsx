@@ -12,14 +12,11 @@ export type SheetsByType<Part extends { type: string }> = {
   [Type in Part['type']]: (props: PartSheetProps<Extract<Part, { type: Type }>>) => ReactNode;
 };
 
-export interface PartEditProps<Part> {
+interface TypedPartSheetProps<Part extends { type: string }> {
   part: Part | undefined;
   onDone: (part: Part) => void;
   onRemove?: () => void;
   onClose: () => void;
-}
-
-interface TypedPartSheetProps<Part extends { type: string }> extends PartEditProps<Part> {
   question: string;
   sheetsByType: SheetsByType<Part>;
 }

@@ -16,7 +16,7 @@ type SensorTrigger = TriggerOf<'sensor'>;
 
 const DEFAULT_HOLD_MIN = 10;
 
-export interface SensorValues {
+interface SensorValues {
   deviceId: string;
   metric: Metric | undefined;
   comparison: '<' | '>' | '=';
