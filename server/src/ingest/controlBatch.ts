@@ -3,6 +3,7 @@ import { applyOutputReports, type OutputReport } from '../commands/outputReports
 import { runTransaction, type Transaction } from '../database/database.js';
 import type { Dependencies } from '../dependencies.js';
 import { findDeviceIdsBySerial, saveAppliedConfigVersions } from '../devices/deviceQueries.js';
+import { interruptSequences } from '../routines/routineHooks.js';
 import { applyFaultReports } from '../safety/deviceFaults.js';
 import { recordHeartbeats } from '../safety/liveness.js';
 import { parseControlMessage, type ControlMessage } from './controlMessage.js';
@@ -43,7 +44,6 @@ async function applyMessages(
   { deviceIds, messages }: { deviceIds: string[]; messages: DeviceControlMessage[] },
   now: Date,
 ): Promise<void> {
-  const outputs = await lockOutputs(transaction, deviceIds);
   const statuses = messages.filter((message) => message.channel === 'status');
   const faultReports = statuses.flatMap(({ deviceId, fault }) =>
     fault === undefined ? [] : { deviceId, fault },
@@ -53,6 +53,9 @@ async function applyMessages(
       typeof configVersion === 'number' ? [[deviceId, configVersion]] : [],
     ),
   );
+  const faultyIds = faultReports.flatMap(({ deviceId, fault }) => (fault === null ? [] : deviceId));
+  if (faultyIds.length > 0) await interruptSequences(transaction, faultyIds, now);
+  const outputs = await lockOutputs(transaction, deviceIds);
   await applyOutputReports(
     transaction,
     { outputs, reports: messages.flatMap(toOutputReports) },
