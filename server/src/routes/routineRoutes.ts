@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { addDays } from '../clock.js';
 import { runTransaction } from '../database/database.js';
 import { createListSchema, idSchema } from '../http/schemas.js';
 import {
@@ -13,7 +14,6 @@ import {
   routineRequestSchema,
   routineSchema,
 } from '../routines/schemas/routine.js';
-import { addDays } from '../clock.js';
 import { defineRoute } from './defineRoute.js';
 import { routineDraftRoutes } from './routineDraftRoutes.js';
 import { routineRunRoutes } from './routineRunRoutes.js';

@@ -1,8 +1,7 @@
 import { sql } from 'kysely';
 import { addDays } from '../clock.js';
 import type { Database } from '../database/database.js';
-import type { SensorTrigger, Trigger } from './schemas/definition.js';
-import { isClockTrigger } from './schemas/definition.js';
+import { isClockTrigger, type SensorTrigger, type Trigger } from './schemas/definition.js';
 import type { Preview } from './schemas/routine.js';
 import { replayReadings } from './triggers/replay.js';
 import { iterateOccurrences, type SitePosition } from './triggers/schedule.js';

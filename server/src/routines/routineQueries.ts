@@ -15,7 +15,18 @@ export interface StoredRoutine
   heartbeatSec: number | null;
 }
 
-export type TriggerProgress = TriggerState & Pick<StoredRoutine, 'id' | 'occurrenceCount'>;
+type TriggerProgress = TriggerState & Pick<StoredRoutine, 'id' | 'occurrenceCount'>;
+
+const PROGRESS_FIELDS: (keyof TriggerProgress)[] = [
+  'id',
+  'holdingSince',
+  'lastObservedAt',
+  'lastValue',
+  'lastFiredAt',
+  'isConsumed',
+  'isSkipLogged',
+  'occurrenceCount',
+];
 
 /** Matches the routines that are enabled and not paused. */
 export function matchActiveRoutines(now: Date): Expression<SqlBool> {
@@ -77,16 +88,12 @@ export async function saveTriggerProgress(
   progresses: TriggerProgress[],
 ): Promise<void> {
   if (progresses.length === 0) return;
-  const fields: (keyof TriggerProgress)[] = [
-    ...(['id', 'holdingSince', 'lastObservedAt', 'lastValue', 'lastFiredAt'] as const),
-    ...(['isConsumed', 'isSkipLogged', 'occurrenceCount'] as const),
-  ];
   await sql`
     UPDATE routines SET
       holding_since = "holdingSince", last_observed_at = "lastObservedAt", last_value = "lastValue",
       last_fired_at = "lastFiredAt", is_consumed = "isConsumed", is_skip_logged = "isSkipLogged",
       occurrence_count = "occurrenceCount"
-    FROM json_to_recordset(${JSON.stringify(progresses, fields)}) AS progress(
+    FROM json_to_recordset(${JSON.stringify(progresses, PROGRESS_FIELDS)}) AS progress(
       id uuid, "holdingSince" timestamptz, "lastObservedAt" timestamptz,
       "lastValue" double precision, "lastFiredAt" timestamptz, "isConsumed" boolean,
       "isSkipLogged" boolean, "occurrenceCount" integer

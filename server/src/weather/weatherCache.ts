@@ -62,7 +62,7 @@ export function listSitesToRefresh(
     .selectFrom('sites')
     .leftJoin('weatherCaches', (join) => join.on(isCacheOfSite))
     .select(['id', 'sites.lat', 'sites.lon'])
-    .where(({ or, eb }) => or([eb('nextRefreshAt', 'is', null), eb('nextRefreshAt', '<=', now)]))
+    .where(sql<SqlBool>`next_refresh_at IS NULL OR next_refresh_at <= ${now}`)
     .orderBy('nextRefreshAt', (order) => order.asc().nullsFirst())
     .limit(limit)
     .execute();

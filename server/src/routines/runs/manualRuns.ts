@@ -41,7 +41,7 @@ export async function stopRuns(
   now: Date,
 ): Promise<void> {
   const runs = await selectUnfinishedRuns(transaction)
-    .where(({ and }) => and(filter))
+    .where((expression) => expression.and(filter))
     .forUpdate()
     .execute();
   for (const run of runs) {

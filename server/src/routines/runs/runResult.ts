@@ -2,7 +2,7 @@ import type { RunResult } from '../../database/schema.generated.js';
 import type { ActionRecord, Outcome } from '../schemas/run.js';
 import type { StoredRun } from './runState.js';
 
-export interface NamedOutcome extends Outcome {
+interface NamedOutcome extends Outcome {
   deviceName: string | null;
 }
 

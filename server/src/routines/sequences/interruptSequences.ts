@@ -12,8 +12,8 @@ import { isStopNeeded } from './outputChecks.js';
 import { listOpenSteps } from './sequenceState.js';
 
 /**
- * Called before a manual command, an emergency stop or a removal. If one of the devices is the open
- * valve of a sequence, its pump is sent `off` first. No run is locked or written: the sequence
+ * Called before a device is commanded, stopped or removed from outside a sequence. If it is the
+ * open valve of one, the pump is sent `off` first. No run is locked or written: the sequence
  * notices the foreign commands and ends by itself.
  */
 export async function interruptSequences(

@@ -10,7 +10,13 @@ import {
   type SequenceStep,
 } from './sequenceState.js';
 import { closeValve, endEarly, endStep } from './stoppingPhases.js';
-import { getPumpDeadline, getPumpTimerMin, getValveTimerMin, HANDOVER_LEAD_SEC } from './timers.js';
+import {
+  getPumpDeadline,
+  getPumpTimerMin,
+  getValveTimerMin,
+  HANDOVER_LEAD_SEC,
+  VALVE_MARGIN_MIN,
+} from './timers.js';
 
 /** Opens the valve of the first pending step, or records why it cannot open. */
 export function openNextValve(sequence: SequenceRecord, context: SequenceContext): SequenceStep {
@@ -20,7 +26,7 @@ export function openNextValve(sequence: SequenceRecord, context: SequenceContext
   const durationMin = getValveTimerMin(step, hasPump, context);
   const command: DeviceCommand = { deviceId: step.deviceId, action: 'on_for', durationMin };
   const refusal: Outcome | null =
-    hasPump && durationMin < 2
+    hasPump && durationMin <= VALVE_MARGIN_MIN
       ? { status: 'failed', reason: 'max_run_too_short' }
       : findValveRefusal(command, context);
   if (refusal) return { sequence: updateStep(sequence, refusal, stepIndex) };

@@ -4,15 +4,13 @@ import { MAX_DURATION_MIN } from '../../commands/schemas.js';
 import type { RunContext } from '../runs/runState.js';
 import type { StepRecord } from '../schemas/run.js';
 
-/**
- * The device timers are what keeps a sequence safe when the server dies: a valve's timer starts
- * when its command is sent at the earliest, and the pump's when its command expires at the latest.
- */
+// The devices' own timers keep a sequence safe when the server dies. A valve's timer starts no
+// earlier than its command is sent, and the pump's no later than its command expires.
 
 /** `expiresAt` is the command's deadline, rounded up to a whole second. */
 const MAX_START_DELAY_SEC = COMMAND_TIMEOUT_SEC + 1;
 /** Timers count whole minutes, so this is the least by which a valve's can outlast the pump's. */
-const VALVE_MARGIN_MIN = 1;
+export const VALVE_MARGIN_MIN = 1;
 
 /** The next valve opens this long before a step ends, so that the pump need not stop in between. */
 export const HANDOVER_LEAD_SEC = 10;

@@ -12,7 +12,7 @@ export interface SitePosition {
   timezone: string;
 }
 
-export interface Occurrence {
+interface Occurrence {
   /** The ISO local date of the time or of the sun event. */
   date: string;
   at: Date;

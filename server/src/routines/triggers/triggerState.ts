@@ -68,7 +68,7 @@ export function consumeTrigger(state: TriggerState, now: Date): TriggerState {
   return { ...state, isConsumed: true, lastFiredAt: now };
 }
 
-export function isObservationFresh(state: TriggerState, heartbeatSec: number, now: Date): boolean {
+function isObservationFresh(state: TriggerState, heartbeatSec: number, now: Date): boolean {
   return state.lastObservedAt !== null && isReadingFresh(state.lastObservedAt, heartbeatSec, now);
 }
 
