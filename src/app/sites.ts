@@ -7,11 +7,18 @@ import { useApi } from './session';
 export const SITES_QUERY_KEY = ['sites'];
 const SITES_POLL_INTERVAL_MS = 30_000;
 
-export function useSitesQuery(): UseQueryResult<Site[]> {
+/** Calls `onSiteLost` when a site disappears other than by the user's own action on this phone. */
+export function useSitesQuery(onSiteLost: (site: Site) => void): UseQueryResult<Site[]> {
   const api = useApi();
   return useQuery({
     queryKey: SITES_QUERY_KEY,
-    queryFn: async () => (await api.get('/sites')).items,
+    async queryFn({ client }) {
+      const { items } = await api.get('/sites');
+      const cachedSites = client.getQueryData<Site[]>(SITES_QUERY_KEY);
+      const lostSite = cachedSites?.find((site) => !items.some(({ id }) => id === site.id));
+      if (lostSite) onSiteLost(lostSite);
+      return items;
+    },
     refetchInterval: SITES_POLL_INTERVAL_MS,
     ...persistedQuery,
   });

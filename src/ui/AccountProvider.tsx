@@ -1,4 +1,5 @@
 import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useAccountQuery, UserContext } from '../app/account';
 import { MetricsContext, useMetricCatalogQuery } from '../app/metrics';
@@ -9,13 +10,16 @@ import { OfflineBanner } from './components/OfflineBanner';
 import { ErrorView } from './components/QueryView';
 import { ScreenBody } from './components/ScreenBody';
 import { Skeleton } from './components/Skeleton';
+import { useToast } from './components/Toast';
 import { createStyles } from './theme/theme';
 
 /** Renders `children` once the user, the sites and the metric catalog are loaded or restored. */
 export function AccountProvider({ children }: PropsWithChildren): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
+  const { showError } = useToast();
   const account = useAccountQuery();
-  const sites = useSitesQuery();
+  const sites = useSitesQuery(({ name }) => showError(t('sites.accessLost', { name })));
   const catalog = useMetricCatalogQuery();
   const units = account.data?.units;
   const metrics = useMemo(

@@ -72,6 +72,7 @@ test('a removed member returns to a site that they still have', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Back' }));
 
   expect(await screen.findByRole('button', { name: 'Hill House, switch site' })).toBeOnTheScreen();
+  expect(screen.getByText('You no longer have access to Willow Creek')).toBeOnTheScreen();
 });
 
 test('a render error shows a recovery screen that reloads the app', async () => {

@@ -16,6 +16,7 @@ export const settings = {
   zones: 'Zones',
   account: 'Account',
   signOut: 'Sign out',
+  signOutConfirm: 'Sign out of this phone',
   signOutTitle: 'Sign out?',
   signOutMessage: 'This phone will stop getting alerts. Your routines keep running.',
   signOutOfflineMessage:

@@ -7,6 +7,7 @@ export const sites = {
   createIntroduction: 'A site is one farm or home, with its own devices, routines and people.',
   create: 'Create site',
   editTitle: 'Site details',
+  summary: '{{type}} · {{timeZone}} time',
   saved: 'Site saved',
   name: 'Site name',
   namePlaceholder: 'Such as Willow Creek',
@@ -41,6 +42,7 @@ export const sites = {
   deleteMessage:
     "Its devices, routines, alerts and history are erased for every member, and running devices are switched off. This can't be undone.",
   deleteConfirm: 'Delete site for good',
+  accessLost: 'You no longer have access to {{name}}',
   deleted: '{{name}} was deleted',
 };
 

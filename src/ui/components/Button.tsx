@@ -63,6 +63,9 @@ export function Button(props: ButtonProps): ReactNode {
       buttonStyle={{
         backgroundColor: colors[palette.face],
         depthColor: colors[palette.edge],
+        // The light theme's tile colour is close to its background.
+        borderWidth: palette.face === 'tile' ? 1 : 0,
+        borderColor: colors.border,
         shadowColor: 'transparent',
         borderRadius: radius.tile,
         raiseAmount: EDGE_HEIGHT,

@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   headerWithBack: { paddingLeft: spacing.xs },
-  titles: { flex: 1 },
+  titles: { flex: 1, paddingVertical: spacing.sm },
   content: { gap: spacing.md, paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: spacing.md },
 });

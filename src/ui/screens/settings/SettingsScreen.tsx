@@ -79,7 +79,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
         <ConfirmSheet
           title={t('settings.signOutTitle')}
           message={t(isOffline ? 'settings.signOutOfflineMessage' : 'settings.signOutMessage')}
-          confirmLabel={t('settings.signOut')}
+          confirmLabel={t('settings.signOutConfirm')}
           isAvailableOffline
           onConfirm={signOut}
           onClose={closeSheet}

@@ -34,7 +34,10 @@ export function SiteSettings(): ReactNode {
         <ListRow
           icon={siteIcons[site.type]}
           title={t('sites.editTitle')}
-          subtitle={`${t(`sites.types.${site.type}`)} · ${formatTimeZone(site.timezone)}`}
+          subtitle={t('sites.summary', {
+            type: t(`sites.types.${site.type}`),
+            timeZone: formatTimeZone(site.timezone),
+          })}
           onPress={isOwner ? () => navigation.navigate('EditSite') : undefined}
         />
         <ListRow

@@ -3,8 +3,9 @@ import { createFakeApi } from '../../../support/api/createFakeApi';
 import { expectText, fillField, pressButton, pressRadio } from '../../../support/interactions';
 import { renderApp, renderScreen } from '../../../support/render';
 
-function renderAsViewer() {
-  return renderScreen('Settings', undefined, { api: createFakeApi({ role: 'viewer' }) });
+async function renderAsViewer() {
+  await renderApp({ api: createFakeApi({ role: 'viewer' }) });
+  await pressButton('Settings');
 }
 
 async function openSignOutSheet() {
@@ -74,7 +75,7 @@ test('the Owner deletes the site after a confirmation', async () => {
 test('signing out ends the session on the server', async () => {
   const { api } = await openSignOutSheet();
 
-  await pressButton('Sign out');
+  await pressButton('Sign out of this phone');
 
   await expectText('Send me a code');
   expect(api.getRequests('POST /auth/sign-out')).toHaveLength(1);
@@ -84,7 +85,7 @@ test('signing out works offline', async () => {
   const { api, services } = await openSignOutSheet();
   await act(async () => api.setReachable(false));
 
-  await pressButton('Sign out');
+  await pressButton('Sign out of this phone');
 
   await expectText('Send me a code');
   expect(await services.tokenStore.read()).toBeNull();
