@@ -11,7 +11,7 @@ export type DashboardZone = Schemas['DashboardZone'];
 
 const FAST_POLL_INTERVAL_MS = 1_000;
 
-export function getDashboardKey(siteId: string): string[] {
+function getDashboardKey(siteId: string): string[] {
   return ['dashboard', siteId];
 }
 

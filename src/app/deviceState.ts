@@ -1,7 +1,7 @@
 import type { Device } from './dashboard';
 
 /** What the server last knew about a device. */
-export type ReportedState =
+type ReportedState =
   | 'stop_unconfirmed'
   | 'stopped'
   | 'sending'
@@ -17,7 +17,7 @@ export type ReportedState =
 
 export type DeviceState = ReportedState | 'cached';
 
-export interface PhoneState {
+interface PhoneState {
   /** The dashboard could not be refreshed, so `device` may be out of date. */
   isCached: boolean;
   /** This phone's command request for the device has not been answered yet. */

@@ -173,7 +173,7 @@ export const devices = {
     step: 'Step {{number}} of 3',
     ownerOnlyTitle: 'Only the Owner can add devices',
     ownerOnlyMessage: 'Ask the Owner of this site to add it.',
-    scanHint: "Point the camera at the QR code on the device's label.",
+    scanHint: "Point the camera at the device's QR code.",
     cameraRefused: "Steading can't use the camera, so type the serial number from the label.",
     typeInstead: 'Type the serial number',
     scanInstead: 'Scan the QR code',

@@ -7,7 +7,7 @@ const DEFAULT_MAX_RUN_MIN = 60;
 const heartbeatSchema = createWholeNumberSchema(10, 3600);
 const maxRunSchema = createWholeNumberSchema(1, 1440);
 
-export interface FailSafeDraft extends Pick<Device, 'failSafe' | 'isLifeSupport'> {
+interface FailSafeDraft extends Pick<Device, 'failSafe' | 'isLifeSupport'> {
   heartbeatSec: string;
   hasMaxRun: boolean;
   maxRunDurationMin: string;

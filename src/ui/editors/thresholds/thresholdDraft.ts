@@ -23,7 +23,7 @@ export interface ThresholdDraft {
   failSafeTargets: Record<LimitType, string[] | null>;
 }
 
-export interface ThresholdContext {
+interface ThresholdContext {
   deviceId: string;
   /** The output devices of the device's zone. */
   outputs: Device[];

@@ -11,7 +11,7 @@ import { ProgressRing } from './ProgressRing';
 
 export const FIRST_MESSAGE_TIMEOUT_SEC = 60;
 
-export type ConnectionPhase = 'waiting' | 'connected' | 'timeout';
+type ConnectionPhase = 'waiting' | 'connected' | 'timeout';
 
 const phaseAppearances = {
   waiting: { icon: 'progress-clock', color: 'accent' },
@@ -34,7 +34,7 @@ export function ConnectionProgress(props: ConnectionProgressProps): ReactNode {
     <>
       <View style={[styles.summary, !device.hasOutput && styles.spacious]}>
         <ProgressRing
-          size={device.hasOutput ? 104 : 164}
+          size={device.hasOutput ? 128 : 164}
           progress={phase === 'waiting' ? 1 - remainingSec / FIRST_MESSAGE_TIMEOUT_SEC : 1}
           color={color}
           icon={getDeviceIcon(device)}

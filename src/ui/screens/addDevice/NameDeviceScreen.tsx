@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDashboardQuery } from '../../../app/dashboard';
+import { useDashboardQuery, type DashboardZone } from '../../../app/dashboard';
 import { useDeviceActions } from '../../../app/devices';
 import { ListCard } from '../../components/Card';
 import { getDeviceIcon } from '../../components/deviceIcons';
@@ -13,12 +13,13 @@ import { useForm } from '../../hooks/useForm';
 import type { ScreenProps } from '../../navigation/stack';
 import { NameAndZoneFields, nameAndZoneSchema } from '../devices/NameAndZoneFields';
 
-export function NameDeviceScreen({ route, navigation }: ScreenProps<'NameDevice'>): ReactNode {
+type NameStepProps = ScreenProps<'NameDevice'> & { zones: DashboardZone[] };
+
+function NameStep({ route, navigation, zones }: NameStepProps): ReactNode {
   const { serial, kind } = route.params;
   const { t } = useTranslation();
-  const query = useDashboardQuery();
   const { claimDevice } = useDeviceActions();
-  const [firstZone, secondZone] = query.data?.zones ?? [];
+  const [firstZone, secondZone] = zones;
   const form = useForm({
     initialValues: { name: '', zoneId: firstZone && !secondZone ? firstZone.id : '' },
     validationSchema: nameAndZoneSchema,
@@ -52,16 +53,24 @@ export function NameDeviceScreen({ route, navigation }: ScreenProps<'NameDevice'
           subtitle={serial}
         />
       </ListCard>
-      <QueryView query={query}>
-        {({ zones }) => (
-          <NameAndZoneFields
-            form={form}
-            zones={zones}
-            namePlaceholder={t('devices.add.namePlaceholder', { kind: kindLabel })}
-          />
-        )}
-      </QueryView>
+      <NameAndZoneFields
+        form={form}
+        zones={zones}
+        namePlaceholder={t('devices.add.namePlaceholder', { kind: kindLabel })}
+      />
       {discardSheet}
+    </Screen>
+  );
+}
+
+/** The form waits for the zones, since a site's only zone is its initial choice. */
+export function NameDeviceScreen(props: ScreenProps<'NameDevice'>): ReactNode {
+  const { t } = useTranslation();
+  const query = useDashboardQuery();
+  if (query.data) return <NameStep {...props} zones={query.data.zones} />;
+  return (
+    <Screen title={t('devices.add.title')} subtitle={t('devices.add.step', { number: 2 })}>
+      <QueryView query={query}>{() => null}</QueryView>
     </Screen>
   );
 }

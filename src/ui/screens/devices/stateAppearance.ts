@@ -8,7 +8,7 @@ import { EDGE_HEIGHT } from '../../theme/tokens';
 
 type Surface = 'neutral' | 'on' | 'critical' | 'unknown';
 
-export interface StateAppearance {
+interface StateAppearance {
   surface: Surface;
   surfaceStyle: ViewStyle;
   textColor: ColorName;

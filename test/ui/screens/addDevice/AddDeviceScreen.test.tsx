@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { AppState, Button } from 'react-native';
+import { AppState, Text } from 'react-native';
 import { createFakeApi } from '../../../support/api/createFakeApi';
 import { fillField, pressControl, waitForBodies } from '../../../support/deviceScreens';
 import { renderScreen } from '../../../support/render';
@@ -8,7 +8,11 @@ function renderAddDevice({ permission = 'denied', qrText = 'AB12CD34', ...apiOpt
   const camera = {
     requestPermission: jest.fn(async () => permission),
     hasPermission: jest.fn(async () => false),
-    QrScanner: ({ onScan }) => <Button title="Show code" onPress={() => onScan(qrText)} />,
+    QrScanner: ({ onScan }) => (
+      <Text role="button" onPress={() => onScan(qrText)}>
+        Show code
+      </Text>
+    ),
   };
   const api = createFakeApi(apiOptions);
   return renderScreen('AddDevice', undefined, { api, services: { camera } });
