@@ -89,7 +89,7 @@ describe('sensor trigger', () => {
     );
     await openEditor({}, { devices });
     await pressButton(/^Soil moisture is below/);
-    await pressButton(/^Probe 1/);
+    await pressButton('Soil moisture · Field A');
     await fillField('Search', 'probe 437');
     await pressRadio(/Probe 437/);
     await finishSheet();
