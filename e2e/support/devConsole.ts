@@ -6,6 +6,7 @@ const HEARTBEAT_SEC = 60;
 export function createDevConsole(consoleUrl) {
   const client = createJsonClient(consoleUrl);
   const listMail = (email) => client.get(`/mail?to=${encodeURIComponent(email)}`);
+  const getDevice = ({ serial }) => client.get(`/devices/${serial}`);
   const advanceClock = (seconds) => client.post('/clock/advance', { seconds });
 
   return {
@@ -22,7 +23,11 @@ export function createDevConsole(consoleUrl) {
       const mail = (await listMail(email)).find(({ subject }) => /\bcode\b/.test(subject));
       return /\d{6}/.exec(mail.text)[0];
     },
-    getDevice: ({ serial }) => client.get(`/devices/${serial}`),
+    getDevice,
+    /** The action of each command that reached the device, oldest first. */
+    async listReceivedActions(device) {
+      return (await getDevice(device)).receivedCommands.map(({ action }) => action);
+    },
     updateDevice: ({ serial }, changes) => client.patch(`/devices/${serial}`, changes),
     /** The inventory entry of a claimed device, such as one of the demo farm. */
     findDevice: async (name) => (await client.get('/devices')).find((item) => item.name === name),
