@@ -69,10 +69,10 @@ export async function getAlertSummary(
   const unacknowledged = selectAlerts(database)
     .where('siteId', '=', siteId)
     .where('acknowledgedAt', 'is', null);
-  const criticalRow = await unacknowledged
-    .where('severity', '=', 'critical')
-    .limit(1)
-    .executeTakeFirst();
+  const newestCritical = unacknowledged.where('severity', '=', 'critical').limit(1);
+  const criticalRow =
+    (await newestCritical.where('resolvedAt', 'is', null).executeTakeFirst()) ??
+    (await newestCritical.executeTakeFirst());
   const recentRows = await unacknowledged
     .where('at', '>', addDays(now, -1))
     .limit(RECENT_ALERT_COUNT)

@@ -38,7 +38,9 @@ export type Alert = z.infer<typeof alertSchema>;
 export const alertSummarySchema = z
   .object({
     unacknowledgedCount: z.int().describe('Unacknowledged warnings and critical alerts'),
-    criticalAlert: alertSchema.nullable().describe('The newest unacknowledged critical alert'),
+    criticalAlert: alertSchema
+      .nullable()
+      .describe('The newest unacknowledged critical alert, unresolved ones first'),
     recentAlerts: z
       .array(alertSchema)
       .describe('The newest unacknowledged alerts of the last 24 hours'),

@@ -66,3 +66,20 @@ test('the summary counts unacknowledged warnings and critical alerts', async ({ 
 
   expect(body).toMatchObject({ unacknowledgedCount: 2, criticalAlert: { title: 'B' } });
 });
+
+test('the summary prefers an unresolved critical alert to a newer resolved one', async ({
+  server,
+  farm,
+}) => {
+  await raiseTestAlerts(server, farm, [{ title: 'A', severity: 'critical' }]);
+  await raiseTestAlerts(server, farm, [{ title: 'B', severity: 'critical' }]);
+  await server.database
+    .updateTable('alerts')
+    .set({ resolvedAt: server.clock.now() })
+    .where('causeKey', '=', 'B')
+    .execute();
+
+  const { body } = await farm.viewer.api.get(`/sites/${farm.site.id}/alert-summary`);
+
+  expect(body.criticalAlert.title).toBe('A');
+});
