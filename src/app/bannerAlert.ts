@@ -64,6 +64,8 @@ export function useBannerAlert(): BannerAlert | undefined {
       queryClient.setQueryData(
         DISMISSED_IDS_QUERY_KEY,
         [...siteAlertIds, ...dismissedIds].slice(0, MAX_DISMISSED_ID_COUNT),
+        // The offline banner dates the cached values by the cache's newest update.
+        { updatedAt: 0 },
       ),
   };
 }

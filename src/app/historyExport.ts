@@ -18,7 +18,7 @@ interface HistoryExport {
 }
 
 /** "North-Pump_2026-06-01_2026-06-07.csv" */
-export function createExportFileName(subjectName: string, { from, to }: LogFilter): string {
+function createExportFileName(subjectName: string, { from, to }: LogFilter): string {
   const safeName = subjectName.replace(/[^\p{L}\p{N}]+/gu, '-').replace(/^-|-$/g, '');
   return `${safeName || 'history'}_${from}_${to}.csv`;
 }

@@ -1,10 +1,14 @@
+import { setImmediate } from 'node:timers/promises';
 import { stringify } from 'csv-stringify/sync';
 import type { AlertReader } from '../alerts/alertText.js';
 import type { Database } from '../database/database.js';
-import { CSV_COLUMNS, listCsvRecords } from './csvRecords.js';
+import { CSV_COLUMNS, listCsvRecords, type CsvRecord } from './csvRecords.js';
 import { createIsoTimeFormatter } from './isoTimeFormatter.js';
 import type { LogFilter } from './logFilter.js';
 import type { TimeRange } from './timeRange.js';
+
+/** Formatting yields to the event loop after each slice, so that a stop never waits behind it. */
+const ROWS_PER_SLICE = 50;
 
 /** `escape_formulas` applies to strings only, so a negative number stays a number. */
 const CSV_OPTIONS = {
@@ -30,14 +34,18 @@ export async function* generateCsv(
   { filter, windows, reader, hasNulTerminator }: CsvExport,
 ): AsyncGenerator<string> {
   const formatTime = createIsoTimeFormatter(reader.timezone);
+  const toRow = (record: CsvRecord): unknown[] =>
+    CSV_COLUMNS.map((column) => (column === 'time' ? formatTime(record.atMs) : record[column]));
   // Without a byte order mark, Excel misreads "°C".
   yield stringify([CSV_COLUMNS], { ...CSV_OPTIONS, bom: true });
   for (const window of windows) {
     const records = await listCsvRecords(database, { ...filter, ...window }, reader);
-    const rows = records.map((record) =>
-      CSV_COLUMNS.map((column) => (column === 'time' ? formatTime(record.atMs) : record[column])),
-    );
-    yield stringify(rows, CSV_OPTIONS);
+    let text = '';
+    for (let index = 0; index < records.length; index += ROWS_PER_SLICE) {
+      text += stringify(records.slice(index, index + ROWS_PER_SLICE).map(toRow), CSV_OPTIONS);
+      await setImmediate();
+    }
+    yield text;
   }
   if (hasNulTerminator) yield '\0';
 }

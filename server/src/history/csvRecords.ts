@@ -9,7 +9,7 @@ import { matchSeriesReadings, selectSeries, type LogFilter } from './logFilter.j
 /** Drops the binary rounding error of a unit conversion. */
 const VALUE_SCALE = 1e6;
 
-const UNNAMED_SENDERS = { manual: 'Former member', routine: 'Deleted routine', failsafe: '' };
+const UNNAMED_SENDERS = { manual: 'Former member', routine: '', failsafe: '' };
 
 /** The columns of the CSV file, in order. */
 export const CSV_COLUMNS = [

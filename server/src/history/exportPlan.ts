@@ -9,7 +9,7 @@ import type { TimeRange } from './timeRange.js';
 const MAX_ROW_COUNT = 10_000_000;
 /** Bounds the work of counting: each rollup, command and alert is one counted item. */
 const MAX_COUNTED_ITEMS = 500_000;
-/** Formatting one window blocks the event loop for a few milliseconds. */
+/** An export holds one window in memory at a time. */
 const WINDOW_ROW_COUNT = 2000;
 
 export interface ExportPlan {

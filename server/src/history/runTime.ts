@@ -28,7 +28,7 @@ export async function getRunTime(
       ])
       .where('deviceId', '=', deviceId)
       .where('startedAt', '<', end)
-      .where(({ or, eb }) => or([eb('endedAt', '>', start), eb('endedAt', 'is', null)]))
+      .where((eb) => eb('endedAt', '>', start).or('endedAt', 'is', null))
       .execute();
 
   const last24Hours = { start: addDays(now, -1), end: now };

@@ -74,7 +74,9 @@ export const logEntrySchema = z
       senderName: z
         .string()
         .nullable()
-        .describe('The member or routine; null for the fail-safe, or if it no longer exists'),
+        .describe(
+          'The member or routine; null for the fail-safe, a former member, or a routine that is not saved',
+        ),
     }),
     entrySchema.extend({
       type: z.literal('alert'),

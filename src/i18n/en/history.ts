@@ -63,7 +63,7 @@ export const history = {
     routine: 'By routine “{{name}}”',
     failsafe: 'By the fail-safe',
     formerMember: 'Former member',
-    deletedRoutine: 'By a deleted routine',
+    unnamedRoutine: 'By a routine',
   },
   statuses: {
     sent: 'Waiting for an answer',
@@ -76,7 +76,6 @@ export const history = {
   },
   export: {
     title: 'Export to CSV',
-    open: 'Export',
     start: 'Export and share',
     note: 'Opens in any spreadsheet. Values are in your units, and times are in {{timeZone}} time.',
     preparing: 'Preparing the file…',

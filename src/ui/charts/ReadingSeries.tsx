@@ -10,7 +10,7 @@ import type { Plot } from './plot';
 import type { SeriesPoint } from './series';
 
 const FILL_OPACITY = 0.1;
-const BAND_OPACITY = 0.3;
+const BAND_OPACITY = 0.4;
 
 /** The average as a line over its min-max band. A point between two gaps is a dot. */
 export function ReadingSeries({
@@ -36,14 +36,16 @@ export function ReadingSeries({
           <VictoryArea
             {...shared}
             dataComponent={area}
-            style={{ data: { fill: color, fillOpacity: FILL_OPACITY } }}
+            style={{ data: { fill: color, fillOpacity: FILL_OPACITY, stroke: 'none' } }}
           />
           <VictoryArea
             {...shared}
             dataComponent={area}
             y="max"
             y0="min"
-            style={{ data: { fill: color, fillOpacity: BAND_OPACITY } }}
+            style={{
+              data: { fill: color, fillOpacity: BAND_OPACITY, strokeOpacity: BAND_OPACITY },
+            }}
           />
           <VictoryLine
             {...shared}

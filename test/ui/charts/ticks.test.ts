@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { splitIntoSegments } from '../../../src/ui/charts/series';
 import { getTimeTicks, getValueTicks } from '../../../src/ui/charts/ticks';
 import { createChartPoints } from '../../support/api/historyFixtures';

@@ -19,7 +19,7 @@ test.each([
   [{}, 'By hand, Alex · Confirmed'],
   [{ senderName: null }, 'By hand, Former member · Confirmed'],
   [{ source: 'routine', senderName: 'Dawn' }, 'By routine “Dawn” · Confirmed'],
-  [{ source: 'routine', senderName: null }, 'By a deleted routine · Confirmed'],
+  [{ source: 'routine', senderName: null }, 'By a routine · Confirmed'],
   [{ source: 'failsafe', senderName: null }, 'By the fail-safe · Confirmed'],
   [{ status: 'timeout' }, 'Timed out: no answer'],
   [{ status: 'failed', failure: 'cancelled_by_stop' }, 'Cancelled by a stop'],

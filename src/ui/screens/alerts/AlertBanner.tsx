@@ -37,7 +37,7 @@ function AlertStrip(props: BannerAlert & { onView: () => void }): ReactNode {
       iconColor={severity}
       title={isCurrentSite ? title : t('alerts.banner.otherSite', { site: site.name, title })}
       message={message}
-      backgroundColor={severity === 'critical' ? 'criticalSurface' : 'tile'}
+      backgroundColor={severity === 'critical' ? 'criticalSurface' : 'border'}
     >
       <TextButton label={t('alerts.banner.view')} color="text" onPress={onView} />
       {dismiss && <IconButton icon="close" label={t('alerts.banner.dismiss')} onPress={dismiss} />}

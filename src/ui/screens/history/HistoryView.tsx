@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useSite } from '../../../app/currentSite';
 import type { Device } from '../../../app/dashboard';
 import { ENTRY_TYPES, toggleEntryType, type EntryType } from '../../../app/history';
@@ -7,7 +8,9 @@ import { useSiteTime } from '../../../app/siteTime';
 import { Chip, ChipRow } from '../../components/Chip';
 import { EmptyView } from '../../components/EmptyView';
 import { FilterBar } from '../../components/FilterBar';
+import { IconButton } from '../../components/IconButton';
 import { useNow } from '../../hooks/useNow';
+import { spacing } from '../../theme/tokens';
 import { formatDates, resolveDates, type DateSelection } from './datePresets';
 import { DateRangeSheet } from './DateRangeSheet';
 import { ExportSheet } from './ExportSheet';
@@ -49,23 +52,27 @@ export function HistoryView({ device, deviceChip }: HistoryViewProps): ReactNode
             label={formatDates(dates)}
             onPress={() => setOpenSheet('dates')}
           />
-          <Chip
+        </ChipRow>
+        <View style={styles.typeRow}>
+          <View style={styles.typeChips}>
+            <ChipRow>
+              {ENTRY_TYPES.map((type) => (
+                <Chip
+                  key={type}
+                  label={t(`history.types.${type}`)}
+                  isSelected={types.includes(type)}
+                  onPress={() => setSelectedTypes(toggleEntryType(types, type))}
+                />
+              ))}
+            </ChipRow>
+          </View>
+          <IconButton
             icon="tray-arrow-up"
-            iconColor="accent"
-            label={t('history.export.open')}
+            color="accent"
+            label={t('history.export.title')}
             onPress={() => setOpenSheet('export')}
           />
-        </ChipRow>
-        <ChipRow>
-          {ENTRY_TYPES.map((type) => (
-            <Chip
-              key={type}
-              label={t(`history.types.${type}`)}
-              isSelected={types.includes(type)}
-              onPress={() => setSelectedTypes(toggleEntryType(types, type))}
-            />
-          ))}
-        </ChipRow>
+        </View>
       </FilterBar>
       {types.length > 0 ? (
         <HistoryLog
@@ -95,3 +102,8 @@ export function HistoryView({ device, deviceChip }: HistoryViewProps): ReactNode
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  typeRow: { flexDirection: 'row', marginRight: -spacing.sm },
+  typeChips: { flex: 1 },
+});

@@ -30,7 +30,14 @@ export function LogEntryRow(props: LogEntryRowProps): ReactNode {
       <View accessible style={styles.row}>
         <Icon name={icon} size={20} color={iconColor} />
         <View style={styles.texts}>
-          <Text variant="bodyStrong">{deviceName ? `${deviceName}: ${title}` : title}</Text>
+          <View style={styles.titleRow}>
+            <Text variant="bodyStrong" style={styles.title}>
+              {deviceName ? `${deviceName}: ${title}` : title}
+            </Text>
+            <Text variant="caption" color="textSecondary">
+              {formatTime(entry.at)}
+            </Text>
+          </View>
           <Text variant="caption" color="textSecondary">
             {details.join(' · ')}
           </Text>
@@ -40,9 +47,6 @@ export function LogEntryRow(props: LogEntryRowProps): ReactNode {
             </Text>
           )}
         </View>
-        <Text variant="caption" color="textSecondary">
-          {formatTime(entry.at)}
-        </Text>
       </View>
     </View>
   );
@@ -57,5 +61,7 @@ const useStyles = createStyles((colors) => ({
     borderBottomRightRadius: radius.card,
   },
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md, paddingVertical: 10 },
+  titleRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  title: { flex: 1 },
   texts: { flex: 1, gap: 1 },
 }));

@@ -24,7 +24,7 @@ const actionIcons: Record<Command['action'], { icon: IconName; iconColor: ColorN
   clear_estop: { icon: 'lock-open-variant-outline', iconColor: 'ok' },
 };
 
-export interface LogEntryDescription {
+interface LogEntryDescription {
   icon: IconName;
   iconColor: ColorName;
   title: string;
@@ -62,7 +62,7 @@ function describeCommand(command: Command, senderName: string | null): LogEntryD
   const hasFailed = status === 'failed' || status === 'timeout';
   const senderText =
     source === 'routine' && senderName === null
-      ? t('history.senders.deletedRoutine')
+      ? t('history.senders.unnamedRoutine')
       : t(`history.senders.${source}`, { name: senderName ?? t('history.senders.formerMember') });
   return {
     ...actionIcons[action],
