@@ -12,7 +12,7 @@ module.exports = defineConfig(
     'test-results',
   ]),
   expoConfig,
-  { rules: { 'max-lines': ['error', 300] } },
+  { rules: { 'max-lines': ['error', 300], 'import/no-named-as-default-member': 'off' } },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.ts', '**/*.tsx'],

@@ -1,7 +1,7 @@
 import { TextInput } from 'react-native';
 import type { Services } from '../../src/app/services';
 
-export function createMemoryStorage() {
+function createMemoryStorage() {
   const entries = new Map<string, string>();
   return {
     entries,

@@ -3,7 +3,7 @@ import { StyleSheet, useColorScheme } from 'react-native';
 import { useStoredValue } from '../../storage/useStoredValue';
 import { darkColors, lightColors, type Colors } from './colors';
 
-export type ThemePreference = 'system' | 'light' | 'dark';
+type ThemePreference = 'system' | 'light' | 'dark';
 
 interface Theme {
   colors: Colors;

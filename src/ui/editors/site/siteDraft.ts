@@ -4,7 +4,7 @@ import { createNameSchema } from '../../../app/fieldSchemas';
 import type { Coordinates } from '../../../format/coordinates';
 import type { Schemas, Site } from '../../../protocol/types';
 
-export interface SiteDraft {
+interface SiteDraft {
   name: string;
   type: Site['type'];
   location: Coordinates | null;
