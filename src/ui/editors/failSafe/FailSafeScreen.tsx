@@ -7,13 +7,13 @@ import { formatDuration } from '../../../format/time';
 import { Card, ListCard } from '../../components/Card';
 import { ListRow, SwitchRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
-import { SubmitButton } from '../../components/SubmitButton';
 import { Screen } from '../../components/Screen';
 import { SliderField } from '../../components/SliderField';
 import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
 import { useForm } from '../../hooks/useForm';
 import type { ScreenProps } from '../../navigation/stack';
 import { DeviceGate, type DeviceContext } from '../../screens/devices/DeviceGate';
+import { EditorFooter } from '../EditorFooter';
 import { FailSafeChoices } from './FailSafeChoices';
 import { createFailSafeDraft, failSafeSchema, toDeviceChanges } from './failSafeDraft';
 
@@ -38,7 +38,7 @@ function FailSafeForm({ device }: DeviceContext): ReactNode {
     <Screen
       title={t('devices.failSafe.title')}
       subtitle={device.name}
-      footer={canControl && <SubmitButton form={form} label={t('common.save')} />}
+      footer={canControl && <EditorFooter form={form} />}
     >
       {!canControl && <Notice icon="lock-outline" message={t('devices.failSafe.readOnly')} />}
       {!device.isConfigConfirmed && (

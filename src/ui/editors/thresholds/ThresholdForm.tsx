@@ -9,12 +9,12 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ErrorText } from '../../components/ErrorText';
 import { ChoiceRow, ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
-import { SubmitButton } from '../../components/SubmitButton';
 import { Screen } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
 import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
 import { useForm } from '../../hooks/useForm';
 import { severityIcons } from '../../screens/alerts/alertPresentation';
+import { EditorFooter } from '../EditorFooter';
 import { LimitFields } from './LimitFields';
 import { TargetPicker } from './TargetPicker';
 import {
@@ -62,7 +62,7 @@ export function ThresholdForm(props: ThresholdFormProps): ReactNode {
     <Screen
       title={t(saved ? 'thresholds.editTitle' : 'thresholds.newTitle')}
       subtitle={device.name}
-      footer={<SubmitButton form={form} label={t('common.save')} />}
+      footer={<EditorFooter form={form} />}
     >
       <LimitFields device={device} form={form} />
       <SectionLabel>{t('thresholds.severity')}</SectionLabel>

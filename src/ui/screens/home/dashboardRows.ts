@@ -24,9 +24,10 @@ function isSelected(device: Device, zone: DashboardZone, options: RowOptions): b
   if (filter === 'favourites' && !favouriteIds.includes(device.id)) return false;
   if (filter === 'running' && !isRunning(device)) return false;
   if (filter === 'attention' && !needsAttention(device)) return false;
-  return (
-    searchText === '' || matchesSearch(`${device.name} ${zone.name} ${device.serial}`, searchText)
-  );
+  if (searchText === '') return true;
+  // Only a whole serial matches, or the "3" of "Valve 3" would match most serials.
+  const isSerialMatch = searchText.trim().toUpperCase() === device.serial;
+  return isSerialMatch || matchesSearch(`${device.name} ${zone.name}`, searchText);
 }
 
 export function buildDashboardRows({ zones }: Dashboard, options: RowOptions): DashboardRow[] {

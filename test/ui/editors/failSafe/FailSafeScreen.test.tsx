@@ -44,6 +44,13 @@ test.each([
   expect(await screen.findByText(expectedError)).toBeOnTheScreen();
 });
 
+test('a refused save is also reported beside the button', async () => {
+  await renderEditor();
+  await fillField('Reports every', '5');
+  await pressControl('Save');
+  expect(await screen.findByText(/Some of this isn't valid/)).toBeOnTheScreen();
+});
+
 test('warns about life support that switches off without a network', async () => {
   await renderEditor({ isLifeSupport: true });
   expect(await screen.findByText(/life support, but will switch off/)).toBeOnTheScreen();

@@ -79,6 +79,16 @@ describe('filters', () => {
     expect(getTileIds()).toEqual(['pump-2']);
   });
 
+  test.each([
+    ['soil00000001', ['sensor-1']],
+    ['pump 1', []],
+  ])('a search for %j matches a serial only as a whole', async (searchText, expectedIds) => {
+    await renderHome();
+    await pressControl('Search', 'checkbox');
+    await fillField('Search devices and zones', searchText);
+    expect(getTileIds()).toEqual(expectedIds);
+  });
+
   test('a filter without matches offers all devices', async () => {
     await renderHome();
     await pressControl('Favourites', 'checkbox');
