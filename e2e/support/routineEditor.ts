@@ -12,7 +12,7 @@ export async function startBlankRoutine(page) {
 }
 
 /** Adds a trigger, condition or action: opens its sheet, calls `fillSheet(sheet)` and confirms. */
-async function addPart(page, addLabel, typeTitle, fillSheet) {
+export async function addPart(page, addLabel, typeTitle, fillSheet) {
   const sheet = page.getByRole('dialog');
   await getButton(page, addLabel).tap();
   await getButton(sheet, typeTitle).tap();
