@@ -7,3 +7,11 @@ test('ignores letter case, accents and word order', () => {
 test('requires every word', () => {
   expect(matchesSearch('North Pump', 'south pump')).toBe(false);
 });
+
+test.each([
+  ['Valve 7-4', true],
+  ['Valve 7-42', true],
+  ['Valve 17-4', false],
+])('matches a number only from its first digit: "7-4" in %s is %s', (text, isMatch) => {
+  expect(matchesSearch(text, '7-4')).toBe(isMatch);
+});
