@@ -7,6 +7,7 @@ import typescript from 'typescript-eslint';
 /** A module imports only from the layers after its own. */
 const LAYERS = [
   ['routes', 'ingest', 'jobs'],
+  ['operations'],
   ['routines', 'safety', 'history', 'dashboard'],
   ['commands', 'notifications'],
   ['alerts', 'weather', 'devices', 'readings'],

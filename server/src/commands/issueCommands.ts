@@ -70,6 +70,19 @@ export async function issueCommand(
   return outcome!;
 }
 
+/** Sends one failsafe `off` to each device, in the order of first mention. */
+export async function issueFailSafeStops(
+  transaction: Transaction,
+  deviceIds: string[],
+  now: Date,
+): Promise<void> {
+  await issueCommands(
+    transaction,
+    [...new Set(deviceIds)].map((deviceId) => ({ deviceId, action: 'off', source: 'failsafe' })),
+    now,
+  );
+}
+
 export function getIssuedCommands(outcomes: CommandOutcome[]): StoredCommand[] {
   return outcomes.flatMap((outcome) => (outcome.type === 'issued' ? outcome.command : []));
 }

@@ -1,6 +1,6 @@
 import type { Transaction } from '../database/database.js';
 import { matchAny } from '../database/sqlFragments.js';
-import { issueCommands } from './issueCommands.js';
+import { issueFailSafeStops } from './issueCommands.js';
 import { lockOutputs } from './outputQueries.js';
 
 /**
@@ -37,10 +37,9 @@ export async function setLockouts(
 
   const previousKeys = new Set(previousRows.map((row) => row.alertId + row.deviceId));
   const addedRows = rows.filter((row) => !previousKeys.has(row.alertId + row.deviceId));
-  const addedDeviceIds = [...new Set(addedRows.map(({ deviceId }) => deviceId))];
-  await issueCommands(
+  await issueFailSafeStops(
     transaction,
-    addedDeviceIds.map((deviceId) => ({ deviceId, action: 'off', source: 'failsafe' })),
+    addedRows.map(({ deviceId }) => deviceId),
     now,
   );
 }

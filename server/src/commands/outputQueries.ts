@@ -84,8 +84,16 @@ export async function getOutputs(
         ...state
       } = row;
       const output: DeviceOutput = {
-        ...{ siteId, serial, name, kind, hasOutput, isLifeSupport, failSafe, fault, lastSeenAt },
         deviceId: state.deviceId,
+        siteId,
+        serial,
+        name,
+        kind,
+        hasOutput,
+        isLifeSupport,
+        failSafe,
+        fault,
+        lastSeenAt,
         status: getDeviceStatus({ lastSeenAt, isOffline, fault }),
         lockoutAlertId,
         state,

@@ -3,14 +3,11 @@ import { userChangesSchema, userSchema } from '../accounts/schemas.js';
 import { getUser, updateUser } from '../accounts/users.js';
 import { runTransaction } from '../database/database.js';
 import { Problem } from '../http/problem.js';
+import { removeSite } from '../operations/removeSite.js';
 import { lockOwnedSites } from '../sites/siteChanges.js';
 import { defineRoute } from './defineRoute.js';
-import { removeSite } from './removeSite.js';
-import { signInRoutes } from './signInRoutes.js';
 
 export const accountRoutes = [
-  ...signInRoutes,
-
   defineRoute({
     operationId: 'getAccount',
     summary: 'Get the signed-in user',

@@ -5,7 +5,6 @@ import { changeRole, leaveSite, listMemberships, removeMembership } from '../sit
 import { assignableRoleSchema, membershipSchema } from '../sites/memberSchemas.js';
 import { handOverSite } from '../sites/ownership.js';
 import { defineRoute } from './defineRoute.js';
-import { inviteRoutes } from './inviteRoutes.js';
 
 export const memberRoutes = [
   defineRoute({
@@ -73,6 +72,4 @@ export const memberRoutes = [
         leaveSite(transaction, { siteId: site.id, userId }, now),
       ),
   }),
-
-  ...inviteRoutes,
 ];

@@ -15,13 +15,8 @@ import {
   routineSchema,
 } from '../routines/schemas/routine.js';
 import { defineRoute } from './defineRoute.js';
-import { routineDraftRoutes } from './routineDraftRoutes.js';
-import { routineRunRoutes } from './routineRunRoutes.js';
 
 export const routineRoutes = [
-  ...routineDraftRoutes,
-  ...routineRunRoutes,
-
   defineRoute({
     operationId: 'listRoutines',
     summary: 'List the routines of a site, or those that use one device, oldest first',

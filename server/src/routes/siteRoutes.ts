@@ -1,14 +1,12 @@
 import { runTransaction } from '../database/database.js';
 import { createListSchema } from '../http/schemas.js';
+import { removeSite } from '../operations/removeSite.js';
 import { rescheduleSiteRoutines } from '../routines/routineHooks.js';
 import { lockSiteAsOwner } from '../sites/ownership.js';
 import { siteRequestSchema, siteSchema } from '../sites/schemas.js';
 import { createSite, updateSite } from '../sites/siteChanges.js';
 import { getSite, listSites } from '../sites/siteQueries.js';
 import { defineRoute } from './defineRoute.js';
-import { placeRoutes } from './placeRoutes.js';
-import { removeSite } from './removeSite.js';
-import { zoneRoutes } from './zoneRoutes.js';
 
 const SCHEDULE_FIELDS = ['lat', 'lon', 'timezone'] as const;
 
@@ -83,7 +81,4 @@ export const siteRoutes = [
         await removeSite(transaction, site.id, now);
       }),
   }),
-
-  ...zoneRoutes,
-  ...placeRoutes,
 ];

@@ -1,5 +1,6 @@
 import { runTransaction, type Database, type Transaction } from '../database/database.js';
 import { createListSchema } from '../http/schemas.js';
+import { enforceLockouts } from '../operations/enforceLockouts.js';
 import {
   createThreshold,
   deleteThreshold,
@@ -14,7 +15,6 @@ import {
   type Threshold,
 } from '../safety/thresholdSchemas.js';
 import { defineRoute } from './defineRoute.js';
-import { enforceLockouts } from './enforceLockouts.js';
 
 export const thresholdRoutes = [
   defineRoute({

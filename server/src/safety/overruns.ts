@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { raiseAlerts, type AlertRequest } from '../alerts/raiseAlerts.js';
 import { addMinutes, addSeconds } from '../clock.js';
-import { issueCommands } from '../commands/issueCommands.js';
+import { issueFailSafeStops } from '../commands/issueCommands.js';
 import { lockOutputs } from '../commands/outputQueries.js';
 import { getOverrunCauseKey } from '../commands/outputReports.js';
 import { runTransaction, type Database } from '../database/database.js';
@@ -38,11 +38,7 @@ export async function stopOverruns(database: Database, now: Date): Promise<void>
       .set({ isOverrun: true })
       .where(matchAny('deviceId', deviceIds))
       .execute();
-    await issueCommands(
-      transaction,
-      deviceIds.map((deviceId) => ({ deviceId, action: 'off', source: 'failsafe' })),
-      now,
-    );
+    await issueFailSafeStops(transaction, deviceIds, now);
     await raiseAlerts(transaction, overruns.map(toAlertRequest), now);
   });
 }

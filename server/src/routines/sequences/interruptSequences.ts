@@ -1,4 +1,4 @@
-import { issueCommands } from '../../commands/issueCommands.js';
+import { issueFailSafeStops } from '../../commands/issueCommands.js';
 import { lockOutputs } from '../../commands/outputQueries.js';
 import type { Transaction } from '../../database/database.js';
 import { matchAny } from '../../database/sqlFragments.js';
@@ -27,15 +27,16 @@ export async function interruptSequences(
   const outputs = await lockOutputs(transaction, [...deviceIds, ...pumpIds]);
 
   // Read again, since a sequence may have moved to another valve before the locks were granted.
-  const requests = (await findPumpedSequences(transaction, deviceIds)).flatMap(({ sequence }) => {
-    const pump = outputs.get(sequence.pumpDeviceId!);
-    const isValveAffected = listOpenSteps(sequence).some(({ deviceId }) =>
-      deviceIds.includes(deviceId),
-    );
-    if (!pump || !isValveAffected || !isStopNeeded(pump)) return [];
-    return { deviceId: pump.deviceId, action: 'off', source: 'failsafe' } as const;
-  });
-  await issueCommands(transaction, requests, now);
+  const runningPumpIds = (await findPumpedSequences(transaction, deviceIds)).flatMap(
+    ({ sequence }) => {
+      const pump = outputs.get(sequence.pumpDeviceId!);
+      const isValveAffected = listOpenSteps(sequence).some(({ deviceId }) =>
+        deviceIds.includes(deviceId),
+      );
+      return pump && isValveAffected && isStopNeeded(pump) ? pump.deviceId : [];
+    },
+  );
+  await issueFailSafeStops(transaction, runningPumpIds, now);
 }
 
 async function findPumpedSequences(

@@ -1,4 +1,4 @@
-import { issueCommands } from '../commands/issueCommands.js';
+import { issueFailSafeStops } from '../commands/issueCommands.js';
 import { resolveClearedLatchAlerts } from '../commands/latchAlerts.js';
 import { enqueueConfigs } from '../commands/outbox.js';
 import { lockOutputs, type DeviceOutput } from '../commands/outputQueries.js';
@@ -22,9 +22,9 @@ export async function removeDevices(
   const running = outputs
     .filter(canBeRunning)
     .sort((first, second) => Number(first.kind === 'valve') - Number(second.kind === 'valve'));
-  await issueCommands(
+  await issueFailSafeStops(
     transaction,
-    running.map(({ deviceId }) => ({ deviceId, action: 'off', source: 'failsafe' })),
+    running.map(({ deviceId }) => deviceId),
     now,
   );
   await enqueueConfigs(
