@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { resolveAlerts } from '../alerts/raiseAlerts.js';
 import type { Transaction } from '../database/database.js';
+import { issueFailSafeStops } from './issueCommands.js';
 import { raiseLatchAlert, resolveClearedLatchAlerts } from './latchAlerts.js';
 import { getCommands, saveOutputStates, type DeviceOutput } from './outputQueries.js';
 import { recordOutputPeriods, type OutputChange } from './outputPeriods.js';
@@ -60,6 +61,24 @@ export async function applyOutputReports(
   }));
   await recordOutputPeriods(transaction, changes, now);
   await updateOutputAlerts(transaction, changes, now);
+  await stopUnconfirmedOutputs(transaction, changes, now);
+}
+
+/** A device that never received its emergency stop may ack the clear and keep running. */
+async function stopUnconfirmedOutputs(
+  transaction: Transaction,
+  changes: OutputChange[],
+  now: Date,
+): Promise<void> {
+  const clearedChanges = changes.filter(
+    ({ before: { state }, after }) =>
+      state.isOn && state.latchedAt !== null && after.latchedAt === null,
+  );
+  await issueFailSafeStops(
+    transaction,
+    clearedChanges.map(({ after }) => after.deviceId),
+    now,
+  );
 }
 
 /** Only a `sent` command changes status: after a timeout, a late ack leaves it as `timeout`. */

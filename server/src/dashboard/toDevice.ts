@@ -50,10 +50,13 @@ function getRun(row: DeviceRow): Device['run'] {
   };
 }
 
-/** An unanswered stop stays visible for as long as the output is on. */
+/** An unanswered stop stays visible for as long as the run that it was to end goes on. */
 function isStillRelevant(command: StoredCommand, row: DeviceRow, now: Date): boolean {
   if (command.status === 'sent') return true;
-  if (isStopAction(command.action)) return row.isOn;
+  if (isStopAction(command.action)) {
+    const run = getRun(row);
+    return run !== null && run.startedAt < command.deadlineAt;
+  }
   const hasOutputChangedSince = row.changedAt !== null && row.changedAt > command.sentAt;
   const hasStarted =
     isStartAction(command.action) &&

@@ -11,7 +11,7 @@ import type { ReceivedMessage } from './messageQueue.js';
 
 type DeviceControlMessage = ControlMessage & { deviceId: string };
 
-/** Stores a batch of `/status` and `/ack` messages. Applying one twice changes nothing. */
+/** Stores a batch of `/status` and `/ack` messages. A repeated ack changes nothing. */
 export async function processControlBatch(
   { database, clock, metrics }: Pick<Dependencies, 'database' | 'clock' | 'metrics'>,
   receivedMessages: ReceivedMessage[],

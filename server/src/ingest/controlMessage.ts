@@ -6,18 +6,20 @@ const MAX_FAULT_LENGTH = 200;
 
 /** Firmware reports faults as text, codes or flags; no form may cost the alert. */
 const faultSchema = z.json().transform((fault): string | null => {
-  if (!fault) return null;
+  if (!fault || (typeof fault === 'object' && Object.keys(fault).length === 0)) return null;
   const text = typeof fault === 'string' ? fault : JSON.stringify(fault);
   return text.replaceAll('\0', '').trim().slice(0, MAX_FAULT_LENGTH).toWellFormed() || null;
 });
 
 const statusSchema = z.object({
+  // An unknown state must not cost the fault that comes with it.
   state: z
     .string()
     .trim()
     .toLowerCase()
     .pipe(z.enum(['on', 'off', 'estopped']))
-    .nullish(),
+    .nullish()
+    .catch(null),
   fault: faultSchema.optional(),
   configVersion: z.int32().nullish().catch(null),
 });

@@ -104,3 +104,13 @@ test('each run is recorded as one output period', async ({ server, farm }) => {
     { startedAt: new Date('2026-06-01T04:00:00Z'), endedAt: new Date('2026-06-01T04:02:00Z') },
   ]);
 });
+
+test('an unanswered stop is not shown on a run that began later', async ({ server, farm }) => {
+  const pump = await addRawDevice(server, farm);
+  await farm.sendCommand(pump, { action: 'off' });
+  await server.advanceClock(60);
+
+  await server.publishAsDevice(pump.serial, 'status', { state: 'on' });
+
+  expect((await farm.getDevice(pump)).unconfirmedCommand).toBeNull();
+});
