@@ -23,7 +23,7 @@ export function matchEvents(
 /** One row per device and stored metric. Readings are indexed by these two, then by time. */
 export function selectSeries({ siteId, deviceId }: LogFilter): RawBuilder<unknown> {
   return sql`
-    SELECT device_id, metric, sequence_number, name AS device_name
+    SELECT device_id, metric, sequence_number, name AS device_name, heartbeat_sec, at AS latest_at
     FROM devices JOIN latest_readings ON device_id = id
     WHERE ${sql.ref(deviceId ? 'id' : 'siteId')} = ${deviceId ?? siteId}`;
 }

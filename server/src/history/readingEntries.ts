@@ -18,7 +18,7 @@ const RECENT_DAYS = 2;
  *
  * Readings have no index on time alone, which would slow ingestion. So the query probes each
  * series for its newest reading, keeps the `limit` devices with the newest, and reads only those.
- * A probe tries the last days first, and the older partitions only if the rollups show readings.
+ * A probe tries the last two heartbeats first, and all partitions only if the rollups show readings.
  */
 export async function listReadingEntries(
   database: Database,
@@ -29,13 +29,17 @@ export async function listReadingEntries(
   const range = { ...filter, end: cursorEnd && cursorEnd < filter.end ? cursorEnd : filter.end };
   const isBeforeCursor = matchBeforeCursor('at', 'series.sequenceNumber', cursor);
   const isCandidate = sql`${matchSeriesReadings(range)} AND ${isBeforeCursor}`;
+  // The constant bound prunes partitions; the other ends the scan of an index page early.
+  const isRecent = sql`
+    at >= ${addDays(range.end, -RECENT_DAYS)}
+    AND at >= least(latest_at, ${range.end}) - heartbeat_sec * interval '2 seconds'`;
 
   const { rows } = await sql<Omit<EntryOf<'reading'>, 'id' | 'type'>>`
     WITH series AS (${selectSeries(filter)}),
     newest_devices AS (
       SELECT device_id, max(at) AS newest_at
       FROM series, LATERAL (SELECT coalesce(
-        (SELECT at FROM readings WHERE ${isCandidate} AND at >= ${addDays(range.end, -RECENT_DAYS)}
+        (SELECT at FROM readings WHERE ${isCandidate} AND ${isRecent}
           ORDER BY at DESC LIMIT 1),
         (SELECT at FROM readings
           WHERE ${isCandidate} AND EXISTS (SELECT FROM hourly_readings WHERE ${matchSeriesRollups(range)})
