@@ -21,13 +21,12 @@ export async function publishDeviceConfigs(
   );
 }
 
-/** Covers a broker that lost its retained messages before the devices read them. */
-export async function publishUnconfirmedConfigs(transaction: Transaction): Promise<void> {
-  const devices = await transaction
-    .selectFrom('devices')
-    .select('id')
-    .whereRef('appliedConfigVersion', 'is distinct from', 'configVersion')
-    .execute();
+/**
+ * A restarted broker may have lost its retained settings and the status messages that it had
+ * queued. A device answers its settings with its status, so this restores both.
+ */
+export async function publishAllDeviceConfigs(transaction: Transaction): Promise<void> {
+  const devices = await transaction.selectFrom('devices').select('id').execute();
   await publishDeviceConfigs(
     transaction,
     devices.map(({ id }) => id),

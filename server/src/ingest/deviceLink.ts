@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { publishUnconfirmedConfigs } from '../commands/deviceConfig.js';
+import { publishAllDeviceConfigs } from '../commands/deviceConfig.js';
 import { publishOutbox } from '../commands/publishOutbox.js';
 import { runTransaction } from '../database/database.js';
 import type { Dependencies } from '../dependencies.js';
@@ -42,11 +42,16 @@ export async function startDeviceLink(
   const { database, clock, logger } = dependencies;
   const logError = (error: unknown): void => logger.error({ err: error }, 'Publishing failed');
 
+  const processTelemetryBatch = createTelemetryProcessor(dependencies);
   const telemetryQueue = createMessageQueue(
     {
       connectionName: 'telemetry',
       deviceRateLimit: TELEMETRY_RATE_LIMIT,
-      processBatch: createTelemetryProcessor(dependencies),
+      async processBatch(messages): Promise<void> {
+        // A reading of 0 A that overtook the status `off` would look like a dry pump.
+        await controlQueue.waitForQueuedMessages();
+        await processTelemetryBatch(messages);
+      },
     },
     dependencies,
   );
@@ -59,7 +64,7 @@ export async function startDeviceLink(
     dependencies,
   );
   const configPublisher = createSerialRunner(
-    () => runTransaction(database, publishUnconfirmedConfigs),
+    () => runTransaction(database, publishAllDeviceConfigs),
     logError,
   );
   const telemetry = connectTelemetry({ settings, logger, onMessage: telemetryQueue.addMessage });

@@ -19,6 +19,8 @@ export type BatchProcessor = (messages: ReceivedMessage[]) => Promise<void>;
 export interface MessageQueue {
   addMessage: (message: DeviceMessage, acknowledge: () => void) => void;
   isIdle(): boolean;
+  /** Resolves once the messages added so far are stored, whatever arrives meanwhile. */
+  waitForQueuedMessages(): Promise<void>;
   /** For how long messages have been waiting behind a backlog; null when there is none. */
   getBacklogDurationMs(): number | null;
   /** Finishes the batch in progress. The broker delivers the remaining messages again. */
@@ -44,6 +46,7 @@ export function createMessageQueue(
   const rateLimiter = createTokenBuckets(deviceRateLimit);
   let entries: QueueEntry[] = [];
   let draining: Promise<void> | null = null;
+  let waiters: (() => void)[] = [];
   let batchStartedMs: number | null = null;
   let backlogStartedMs: number | null = null;
   let isStopped = false;
@@ -59,15 +62,19 @@ export function createMessageQueue(
     await yieldToEventLoop();
     while (entries.length > 0 && !isStopped) {
       const batch = entries;
+      const batchWaiters = waiters;
       entries = [];
+      waiters = [];
       batchStartedMs = performance.now();
       await storeBatch(batch);
+      for (const resolve of batchWaiters) resolve();
       const hasBacklog = batch.length + entries.length >= BACKLOG_MESSAGE_COUNT;
       backlogStartedMs = hasBacklog ? (backlogStartedMs ?? batchStartedMs) : null;
     }
     batchStartedMs = null;
     backlogStartedMs = null;
     draining = null;
+    for (const resolve of waiters.splice(0)) resolve();
   }
 
   async function storeBatch(batch: QueueEntry[]): Promise<void> {
@@ -115,6 +122,9 @@ export function createMessageQueue(
       draining ??= drainQueue();
     },
     isIdle: () => draining === null,
+    async waitForQueuedMessages(): Promise<void> {
+      if (draining) await new Promise<void>((resolve) => waiters.push(resolve));
+    },
     getBacklogDurationMs(): number | null {
       if (backlogStartedMs !== null) return performance.now() - backlogStartedMs;
       const batchDurationMs = batchStartedMs === null ? 0 : performance.now() - batchStartedMs;

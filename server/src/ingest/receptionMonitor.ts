@@ -29,6 +29,7 @@ export function createReceptionMonitor(
       now,
       monitoredSince: sources.every(isSourceCurrent) ? monitoredSince : null,
       isControlCurrent: isSourceCurrent(control),
+      isCatchingUp: !isInterrupted && !sources.every(isSourceCurrent),
     };
   };
 }

@@ -41,8 +41,9 @@ export const weatherSchedule: ScheduledTask[] = [
 
 /** Stores the runs that are due. */
 export const routineSchedule: ScheduledTask[] = [
-  defineRoutineTask('fire_clock_triggers', ({ database }, { now }) =>
-    fireClockTriggers(database, now),
+  defineRoutineTask('fire_clock_triggers', async ({ database }, { now, isCatchingUp }) =>
+    // After an outage, a sensor condition would otherwise fail on a reading that is about to be replaced.
+    isCatchingUp ? [] : fireClockTriggers(database, now),
   ),
   defineRoutineTask('evaluate_weather_triggers', ({ database }, { now }) =>
     evaluateWeatherTriggers(database, now),

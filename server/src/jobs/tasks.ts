@@ -9,6 +9,8 @@ export interface SchedulerPass {
   monitoredSince: Date | null;
   /** Whether the acks and status messages that the broker queued during an outage are applied. */
   isControlCurrent: boolean;
+  /** True during the first 10 s of a backlog, when waiting for the queued messages is worthwhile. */
+  isCatchingUp: boolean;
 }
 
 /** Work that is due by the clock. A task that throws is logged and does not affect the others. */

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Transaction } from '../database/database.js';
 import { matchAny } from '../database/sqlFragments.js';
 import type { Series } from '../readings/reading.js';
@@ -38,7 +38,7 @@ export async function evaluateThresholds(
 
   const crossings: Crossing[] = [];
   const progress: BreachProgress[] = [];
-  for (const row of await loadLimits(transaction, [...observationsByThresholdId.keys()])) {
+  for (const row of await loadLimits(transaction, [...observationsByThresholdId.keys()], now)) {
     const { thresholdId, limitType, limit, insideSince, lastInsideAt } = row;
     let breach = row.isBreached ? { insideSince, lastInsideAt } : null;
     for (const observation of observationsByThresholdId.get(thresholdId) ?? []) {
@@ -85,12 +85,26 @@ async function findAffectedThresholds(
   return affected;
 }
 
-async function loadLimits(transaction: Transaction, thresholdIds: string[]): Promise<LimitRow[]> {
+/** Null while the output is off, or may be off although the device has not reported that yet. */
+function selectOutputOnSince(now: Date): RawBuilder<Date | null> {
+  return sql`
+    SELECT changed_at FROM device_outputs
+    WHERE is_dry_run_limit AND device_id = devices.id AND is_on
+      AND coalesce(
+        least(run_ends_at, changed_at + make_interval(mins => max_run_duration_min)) > ${now}, true
+      )
+      AND NOT EXISTS (SELECT FROM commands WHERE id = newest_stop_command_id AND status = 'sent')`;
+}
+
+async function loadLimits(
+  transaction: Transaction,
+  thresholdIds: string[],
+  now: Date,
+): Promise<LimitRow[]> {
   const { rows } = await sql<LimitRow>`
     SELECT thresholds.id AS threshold_id, side.limit_type, side.limit,
       heartbeat_sec, is_dry_run_limit,
-      (SELECT changed_at FROM device_outputs
-       WHERE is_dry_run_limit AND device_id = devices.id AND is_on) AS output_on_since,
+      (${selectOutputOnSince(now)}) AS output_on_since,
       alert_id IS NOT NULL AS is_breached, inside_since, last_inside_at
     FROM thresholds
     JOIN devices ON devices.id = thresholds.device_id

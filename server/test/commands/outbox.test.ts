@@ -85,3 +85,20 @@ test('after a broker restart without sessions, telemetry is stored and a command
     latestReadings: [{ value: 3.2 }],
   });
 });
+
+test('a status that the broker dropped during an outage is requested again', async ({
+  server,
+  farm,
+}) => {
+  const pump = await farm.addDevice();
+  await farm.sendCommand(pump, { action: 'on' });
+  await server.stop();
+  await pump.simulator.close();
+  await server.stopBroker();
+  await server.startBroker();
+  await pump.simulator.reconnect();
+
+  await server.start();
+
+  await expect.poll(async () => (await farm.getDevice(pump)).outputState).toBe('off');
+});

@@ -39,3 +39,17 @@ test('a long backlog restarts monitoring', () => {
 test('a short backlog only postpones monitoring', () => {
   expect(observeDisturbance({ backlogDurationMs: 500 })).toEqual({ during: null, after: START });
 });
+
+test.each([
+  [null, false],
+  [500, true],
+  [11_000, false],
+])('with a telemetry backlog of %s ms, isCatchingUp is %s', (backlogDurationMs, expected) => {
+  const createSource = (durationMs) => ({
+    connection: { isConnected: () => true },
+    queue: { getBacklogDurationMs: () => durationMs },
+  });
+  const sources = { control: createSource(null), telemetry: createSource(backlogDurationMs) };
+
+  expect(createReceptionMonitor(createManualClock(START), sources)().isCatchingUp).toBe(expected);
+});

@@ -1,4 +1,6 @@
-import { expect } from 'vitest';
+import { describe, expect } from 'vitest';
+import { lockOutputs } from '../../src/commands/outputQueries.js';
+import { runTransaction } from '../../src/database/database.js';
 import { test } from '../support/fixtures.js';
 import { addThreshold, listOpenAlerts } from '../support/telemetry.js';
 
@@ -69,4 +71,57 @@ test('a current min on a device without an output always applies', async ({ farm
   await farm.publishReadings(meter, { current: 0 });
 
   expect(await listOpenAlerts(farm, 'threshold')).toHaveLength(1);
+});
+
+describe('the normal end of a run', () => {
+  /** A pump with a critical min of 2 A that has been drawing 3 A for two minutes. */
+  async function startWetPump(server, farm, request) {
+    const pump = await farm.addDevice({
+      simulatorOptions: { readSensors: () => ({ current: 3 }) },
+    });
+    await addThreshold(farm, pump, { metric: 'current', min: 2 });
+    await farm.sendCommand(pump, request);
+    await server.advanceClock(120);
+    return pump;
+  }
+
+  test('raises nothing when 0 A arrives before the ack of a stop', async ({ server, farm }) => {
+    const pump = await startWetPump(server, farm, { action: 'on' });
+    pump.simulator.setSwitches({ isIgnoringCommands: true });
+    await farm.sendCommand(pump, { action: 'off' });
+
+    await farm.publishReadings(pump, { current: 0 });
+
+    expect(await farm.listAlerts()).toEqual([]);
+  });
+
+  test('raises nothing when 0 A arrives before the status of an ended timer', async ({
+    server,
+    farm,
+  }) => {
+    const pump = await startWetPump(server, farm, { action: 'on_for', durationMin: 3 });
+    server.clock.advance(60);
+
+    await farm.publishReadings(pump, { current: 0 });
+
+    expect(await farm.listAlerts()).toEqual([]);
+  });
+
+  test('raises nothing when 0 A arrives while the status is being stored', async ({
+    server,
+    farm,
+  }) => {
+    const pump = await startWetPump(server, farm, { action: 'on' });
+
+    await runTransaction(server.database, async (transaction) => {
+      await lockOutputs(transaction, [pump.id]);
+      await pump.simulator.switchLocally('off');
+      await pump.simulator.publishTelemetry({ current: 0 });
+      // A few round trips, in which an unhindered reading would be stored.
+      for (let count = 0; count < 10; count++) await farm.getDevice(pump);
+    });
+    await server.settle();
+
+    expect(await farm.listAlerts()).toEqual([]);
+  });
 });
