@@ -1,10 +1,13 @@
 import pg from 'pg';
 
 const DEADLOCK_DETECTED = '40P01';
-/** SQLSTATE classes: connection, transaction rollback, resources, operator action, system. */
-const TRANSIENT_SQLSTATE_CLASSES = ['08', '40', '53', '57', '58'];
-/** A read-only standby during a failover, and a lock that is not available. */
-const TRANSIENT_SQLSTATES = ['25006', '55P03'];
+/**
+ * SQLSTATE classes: connection, authorization, database name, transaction rollback, resources,
+ * object state, operator action, system.
+ */
+const TRANSIENT_SQLSTATE_CLASSES = ['08', '28', '3D', '40', '53', '55', '57', '58'];
+/** A read-only standby during a failover, and a missing privilege. */
+const TRANSIENT_SQLSTATES = ['25006', '42501'];
 /** The pg driver reports these failures without a code. */
 const DRIVER_CONNECTION_MESSAGES = [
   'Connection terminated',
