@@ -9,13 +9,16 @@ const CODE_LENGTH = 6;
 const CODE_LIFETIME_MIN = 10;
 const MAX_ATTEMPT_COUNT = 5;
 
-/** Replaces any earlier code of `email`. Only the hash of the returned code is stored. */
-export async function createSignInCode(
+export function generateSignInCode(): string {
+  return String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+}
+
+/** Replaces any earlier code of `email`. Only the hash of `code` is stored. */
+export async function saveSignInCode(
   database: Database,
-  email: string,
+  { email, code }: { email: string; code: string },
   now: Date,
-): Promise<string> {
-  const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+): Promise<void> {
   const fields = {
     codeHash: hashCode(email, code),
     attemptCount: 0,
@@ -26,7 +29,6 @@ export async function createSignInCode(
     .values({ email, ...fields })
     .onConflict((conflict) => conflict.column('email').doUpdateSet(fields))
     .execute();
-  return code;
 }
 
 export function formatSignInMail(email: string, code: string): MailMessage {

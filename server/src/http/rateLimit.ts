@@ -20,25 +20,25 @@ export async function consumeRateLimit(
     await createLimiter(pool, limit).consume(hashSubject(subject));
   } catch (rejection) {
     if (!(rejection instanceof RateLimiterRes)) throw rejection;
-    throw new Problem('rate_limited', {
-      detail: `Limit ${limit.name} allows ${limit.maxCount} requests in ${limit.windowSec} s`,
-      params: { retryAfterSec: Math.ceil(rejection.msBeforeNext / 1000) },
-    });
+    throw createRateLimitProblem(limit, rejection);
   }
 }
 
-/** Runs `attempt`, and counts it against the limit only if it throws. */
+/** Runs `attempt`, and counts it against the limit only if it is refused with a problem. */
 export async function limitFailedAttempts<Result>(
   pool: pg.Pool,
   limit: RateLimit,
   subject: string,
   attempt: () => Promise<Result>,
 ): Promise<Result> {
-  // Counting first and refunding later keeps concurrent attempts within the limit.
-  await consumeRateLimit(pool, limit, subject);
-  const result = await attempt();
-  await refundRateLimit(pool, limit, subject);
-  return result;
+  const usage = await createLimiter(pool, limit).get(hashSubject(subject));
+  if (usage?.remainingPoints === 0) throw createRateLimitProblem(limit, usage);
+  try {
+    return await attempt();
+  } catch (error) {
+    if (error instanceof Problem) await consumeRateLimit(pool, limit, subject);
+    throw error;
+  }
 }
 
 export async function refundRateLimit(
@@ -51,6 +51,13 @@ export async function refundRateLimit(
 
 export async function deleteExpiredRateLimits(pool: pg.Pool): Promise<void> {
   await pool.query('DELETE FROM rate_limits WHERE expire < $1', [Date.now()]);
+}
+
+function createRateLimitProblem(limit: RateLimit, usage: RateLimiterRes): Problem {
+  return new Problem('rate_limited', {
+    detail: `Limit ${limit.name} allows ${limit.maxCount} requests in ${limit.windowSec} s`,
+    params: { retryAfterSec: Math.ceil(usage.msBeforeNext / 1000) },
+  });
 }
 
 function createLimiter(

@@ -1,7 +1,13 @@
+import type pg from 'pg';
 import { z } from 'zod';
 import { emailSchema, userSchema, verifyRequestSchema } from '../accounts/schemas.js';
 import { createSession, deleteSession } from '../accounts/sessions.js';
-import { consumeSignInCode, createSignInCode, formatSignInMail } from '../accounts/signInCodes.js';
+import {
+  consumeSignInCode,
+  formatSignInMail,
+  generateSignInCode,
+  saveSignInCode,
+} from '../accounts/signInCodes.js';
 import { findOrCreateUser, getUser } from '../accounts/users.js';
 import { Problem } from '../http/problem.js';
 import {
@@ -27,6 +33,17 @@ function listCodeLimits(email: string, clientAddress: string): [RateLimit, strin
   ];
 }
 
+/** Only codes that were sent and that nobody used count as abuse. */
+async function refundCodeRequest(
+  pool: pg.Pool,
+  email: string,
+  clientAddress: string,
+): Promise<void> {
+  for (const [limit, subject] of listCodeLimits(email, clientAddress)) {
+    await refundRateLimit(pool, limit, subject);
+  }
+}
+
 export const signInRoutes = [
   defineRoute({
     operationId: 'requestSignInCode',
@@ -41,12 +58,16 @@ export const signInRoutes = [
       for (const [limit, subject] of listCodeLimits(email, clientAddress)) {
         await consumeRateLimit(pool, limit, subject);
       }
-      const mail = formatSignInMail(email, await createSignInCode(database, email, now));
-      const result = await sendMailUnlessRejected(dependencies, mail).catch((error: unknown) => {
+      const code = generateSignInCode();
+      const mail = formatSignInMail(email, code);
+      const result = await sendMailUnlessRejected(dependencies, mail).catch(async (error) => {
         logger.error({ err: error }, 'Sign-in mail failed');
+        await refundCodeRequest(pool, email, clientAddress);
         throw new Problem('mail_unavailable');
       });
       if (result === 'rejected') throw new Problem('email_undeliverable', { path: 'email' });
+      // Saved last, so that a refunded request grants no new attempts and voids no earlier code.
+      await saveSignInCode(database, { email, code }, now);
     },
   }),
 
@@ -62,10 +83,7 @@ export const signInRoutes = [
       await limitFailedAttempts(pool, FAILED_CODE_LIMIT, clientAddress, () =>
         consumeSignInCode(database, body, now),
       );
-      // Only codes that nobody used count as abuse.
-      for (const [limit, subject] of listCodeLimits(body.email, clientAddress)) {
-        await refundRateLimit(pool, limit, subject);
-      }
+      await refundCodeRequest(pool, body.email, clientAddress);
       const userId = await findOrCreateUser(database, body.email, now);
       return {
         token: await createSession(database, userId, now),

@@ -117,6 +117,25 @@ test('an unreachable mail server is reported', async ({ server }) => {
   expect(response).toMatchObject({ status: 502, body: { code: 'mail_unavailable' } });
 });
 
+test('requests during a mail outage do not count against the limit', async ({ server }) => {
+  const { logger, mailer } = server.getDependencies();
+  vi.spyOn(logger, 'error').mockReturnValue();
+  const sendMail = vi.spyOn(mailer, 'sendMail').mockRejectedValue(new Error('Timeout'));
+  for (let count = 0; count < 5; count++) await postCodeRequest(server, EMAIL).expect(502);
+  sendMail.mockRestore();
+
+  expect((await postCodeRequest(server, EMAIL)).status).toBe(204);
+});
+
+test('a code that cannot be mailed does not void the previous one', async ({ server }) => {
+  const code = await requestCode(server, EMAIL);
+  vi.spyOn(server.getDependencies().logger, 'error').mockReturnValue();
+  await server.mailServer.close();
+  await postCodeRequest(server, EMAIL).expect(502);
+
+  expect((await verifyCode(server, EMAIL, code)).status).toBe(200);
+});
+
 test('an address that the mail server rejects is reported at its field', async ({ server }) => {
   vi.spyOn(server.getDependencies().mailer, 'sendMail').mockRejectedValue({
     command: 'RCPT TO',

@@ -124,3 +124,17 @@ test('successful claims are not rate-limited', async ({ farm }) => {
 
   expect((await farm.claimDevice()).status).toBe('pending');
 });
+
+test('many concurrent successful claims are not rate-limited', async ({ server, farm }) => {
+  const serials = await Promise.all(Array.from({ length: 60 }, () => addInventoryItem(server)));
+
+  const responses = await Promise.all(serials.map((serial) => claimSerial(farm, serial)));
+
+  expect(responses.filter(({ status }) => status !== 201).map(({ body }) => body)).toEqual([]);
+});
+
+test('past the limit of failed claims, a valid serial is refused too', async ({ server, farm }) => {
+  for (let index = 0; index < 20; index++) await claimSerial(farm, 'ZZ99ZZ99').expect(404);
+
+  expect((await claimSerial(farm, await addInventoryItem(server))).status).toBe(429);
+});
