@@ -2,7 +2,10 @@ import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 
 const portSchema = z.coerce.number().int().min(1).max(65_535);
-const httpUrlSchema = z.url({ protocol: /^https?$/ });
+/** `fetch` refuses a URL with credentials, and repeats them in the error that is then logged. */
+const httpUrlSchema = z
+  .url({ protocol: /^https?$/ })
+  .refine((url) => !/^[^/]*\/\/[^/]*@/.test(url), 'Expected a URL without user name or password');
 
 /** A path in the environment, and the file's text in the configuration. */
 const pemFileSchema = z.string().transform((path, context) => {

@@ -32,6 +32,7 @@ test.each([
   [{ MQTT_URL: 'mqtt://localhost' }, 'MQTT_URL: Expected an mqtts:// URL'],
   [{ MQTT_CA_FILE: 'missing.pem' }, 'MQTT_CA_FILE: ENOENT'],
   [{ PUSH_RELAY_URL: 'https://localhost/push' }, 'PUSH_RELAY_SECRET: Required'],
+  [{ WEATHER_URL: 'https://user:password@localhost' }, 'WEATHER_URL: Expected a URL without'],
   [{ TRUSTED_PROXIES: 'everyone' }, 'TRUSTED_PROXIES'],
 ])('%j is refused by name', (settings, expectedMessage) => {
   expect(() => parseConfiguration({ ...REQUIRED_SETTINGS, ...settings })).toThrow(expectedMessage);
