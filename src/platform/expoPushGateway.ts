@@ -24,8 +24,11 @@ export const expoPushGateway: PushGateway = {
       const name = t(`notifications.channels.${severity}`);
       await Notifications.setNotificationChannelAsync(severity, { name, importance });
     }
-    const { granted } = await Notifications.requestPermissionsAsync();
-    return granted ? String((await Notifications.getDevicePushTokenAsync()).data) : null;
+    // On Android even a request for a granted permission pauses the app, and each resume registers.
+    const isGranted =
+      (await Notifications.getPermissionsAsync()).granted ||
+      (await Notifications.requestPermissionsAsync()).granted;
+    return isGranted ? String((await Notifications.getDevicePushTokenAsync()).data) : null;
   },
 
   getPermission: async () => toPermissionStatus(await Notifications.getPermissionsAsync()),

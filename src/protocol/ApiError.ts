@@ -22,3 +22,12 @@ export class ApiError extends Error {
     this.params = problem.params ?? {};
   }
 }
+
+export function isUnreachable(error: unknown): boolean {
+  return error instanceof ApiError && error.code === 'unreachable';
+}
+
+/** True for a 4xx answer. After any other failure, the request may or may not have taken effect. */
+export function isRefusal(error: unknown): boolean {
+  return error instanceof ApiError && error.status >= 400 && error.status < 500;
+}

@@ -1,7 +1,10 @@
 import { isAxiosError, isCancel, type AxiosInstance, type AxiosRequestConfig } from 'axios';
-import { ApiError } from './ApiError';
+import { ApiError, type ProblemCode } from './ApiError';
 import { synchronizeClock } from './serverClock';
 import type { BodyOf, HttpMethod, ParametersOf, PathOf, ResponseOf, Schemas } from './types';
+
+/** Without its broker the API still signs users in and latches stops, so that is not offline. */
+const OFFLINE_CODES: ProblemCode[] = ['unreachable', 'service_unavailable'];
 
 type RequestOptions<Method extends HttpMethod, Path extends PathOf<Method>> = ParametersOf<
   Method,
@@ -57,6 +60,16 @@ export function createApiClient(clientOptions: ApiClientOptions): ApiClient {
   const { http, token, onUnauthenticated, onReachability } = clientOptions;
   const authHeaders: Record<string, string> = token ? { Authorization: `Bearer ${token}` } : {};
 
+  let requestCount = 0;
+  let newestAnsweredRequestNumber = 0;
+
+  // One stalled request must not disable the controls after a later request has been answered.
+  function reportReachability(requestNumber: number, isReachable: boolean): void {
+    if (requestNumber < newestAnsweredRequestNumber) return;
+    if (isReachable) newestAnsweredRequestNumber = requestNumber;
+    onReachability(isReachable);
+  }
+
   function toConfig(path: string, options: UntypedOptions): AxiosRequestConfig {
     return {
       url: path.replace(/{(\w+)}/g, (_, name: string) =>
@@ -72,15 +85,16 @@ export function createApiClient(clientOptions: ApiClientOptions): ApiClient {
 
   function bindMethod(method: HttpMethod) {
     return async (path: string, options: UntypedOptions = {}): Promise<unknown> => {
+      const requestNumber = ++requestCount;
       try {
         const response = await http.request({ method, ...toConfig(path, options) });
         synchronizeClock(response.headers.date);
-        onReachability(true);
+        reportReachability(requestNumber, true);
         return response.data;
       } catch (error) {
         if (isCancel(error)) throw error;
         const apiError = toApiError(error);
-        onReachability(apiError.code !== 'unreachable' && apiError.status !== 503);
+        reportReachability(requestNumber, !OFFLINE_CODES.includes(apiError.code));
         if (token && apiError.status === 401) onUnauthenticated();
         throw apiError;
       }

@@ -33,6 +33,7 @@ test.each([
 
 test('a channel per severity exists before permission is requested', async () => {
   let channelIds;
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: false });
   Notifications.requestPermissionsAsync.mockImplementation(async () => {
     channelIds = Notifications.setNotificationChannelAsync.mock.calls.map(([id]) => id);
     return { granted: false };
@@ -41,6 +42,14 @@ test('a channel per severity exists before permission is requested', async () =>
   await expoPushGateway.register();
 
   expect(channelIds).toEqual(['critical', 'warning', 'info']);
+});
+
+test('a granted permission is not requested again', async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
+
+  await expoPushGateway.register();
+
+  expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
 });
 
 test('an arrival and a tap are told apart', () => {

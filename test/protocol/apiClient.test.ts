@@ -55,6 +55,7 @@ test.each([
   ['no response', undefined, false],
   ['a proxy error page', { status: 502, data: '<html>Bad Gateway</html>' }, false],
   ['a 503 problem', buildProblemResponse(503, 'service_unavailable'), false],
+  ['a disconnected broker', buildProblemResponse(503, 'broker_unavailable'), true],
   ['a 403 problem', buildProblemResponse(403, 'role_required'), true],
 ])('judges reachability after %s', async (_description, response, expected) => {
   const { api, onReachability } = createClient(response);
@@ -62,6 +63,19 @@ test.each([
   await expect(api.get('/sites')).rejects.toThrow();
 
   expect(onReachability.mock.calls).toEqual([[expected]]);
+});
+
+test('ignores the timeout of a request once a later request has been answered', async () => {
+  const { api, adapter, onReachability } = createClient({ status: 200, headers: {} });
+  let failRequest;
+  adapter.mockImplementationOnce(() => new Promise((_resolve, reject) => (failRequest = reject)));
+  const stalledRequest = api.get('/sites');
+  await api.get('/account');
+
+  failRequest(new AxiosError('Timeout', AxiosError.ECONNABORTED));
+  await expect(stalledRequest).rejects.toThrow();
+
+  expect(onReachability.mock.calls).toEqual([[true]]);
 });
 
 test("adopts the server's clock from the Date header", async () => {

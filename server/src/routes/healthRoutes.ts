@@ -13,9 +13,7 @@ export const healthRoutes = [
     response: { status: 200, schema: z.object({ status: z.literal('ok') }) },
     async handle(_input, { database, isBrokerConnected }) {
       await sql`SELECT 1`.execute(database);
-      if (!isBrokerConnected()) {
-        throw new Problem('service_unavailable', { detail: 'The MQTT broker is not connected' });
-      }
+      if (!isBrokerConnected()) throw new Problem('broker_unavailable');
       return { status: 'ok' as const };
     },
   }),

@@ -35,5 +35,3 @@ export const alerts = {
     allAlerts: 'All alerts',
   },
 };
-
-export const alertProblems = {};

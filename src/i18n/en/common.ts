@@ -78,6 +78,8 @@ export const time = {
   timeZoneNote: 'Times are in {{timeZone}} time',
 };
 
+const OUTDATED_APP_MESSAGE = "Steading didn't understand that. Update the app and try again.";
+
 export const commonProblems = {
   unreachable: "Steading can't be reached. Check your connection and try again.",
   validation_failed: "Some of this isn't valid. Check it and try again.",
@@ -85,5 +87,10 @@ export const commonProblems = {
   role_required: "Your role on this site doesn't allow that. Ask the Owner.",
   not_found: 'This is no longer here. It may have been removed.',
   rate_limited: 'Too many tries. Wait a few minutes and try again.',
+  malformed_request: OUTDATED_APP_MESSAGE,
+  idempotency_key_reused: OUTDATED_APP_MESSAGE,
+  payload_too_large: "That's too much to send at once. Shorten it and try again.",
+  internal_error: common.unexpectedError,
+  broker_unavailable: "Steading can't reach your devices right now. Try again in a moment.",
   service_unavailable: 'Steading is unavailable right now. Try again in a moment.',
 };

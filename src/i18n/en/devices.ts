@@ -45,8 +45,8 @@ export const devices = {
     rejected_by_device: '{{name}} refused the command. Check it at the device.',
     broker_unavailable:
       "Steading can't reach your devices right now. Nothing was sent to {{name}}.",
-    unreachable: 'The connection was lost. Check whether {{name}} switched.',
-    stopUnreachable: 'The connection was lost. Stop {{name}} at the device.',
+    outcomeUnknown: 'That may not have gone through. Check whether {{name}} switched.',
+    stopOutcomeUnknown: 'The stop may not have gone through. Stop {{name}} at the device.',
   },
   awaitingAck: {
     on: 'Waiting for it to switch on',

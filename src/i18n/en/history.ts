@@ -88,6 +88,7 @@ export const history = {
 
 export const historyProblems = {
   date_range_reversed: 'The last day is before the first day.',
+  device_has_no_metrics: 'This device has no readings to show.',
   export_too_large: "That's too much for one file. Choose fewer days or one device.",
   too_many_exports: 'Other exports are still running. Try again in a minute.',
 };

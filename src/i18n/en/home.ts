@@ -27,7 +27,7 @@ export const home = {
     lifeSupportMessage: 'Stock or plants depend on {{names}}.',
     everything: 'Stop everything',
     exceptLifeSupport: 'Stop all but life support',
-    unreachable: 'The connection was lost and the stop may not have arrived. Stop at the devices.',
+    outcomeUnknown: 'The stop may not have gone through. Try again, or stop at the devices.',
     stoppedCount_one: '1 device is stopped',
     stoppedCount_other: '{{count}} devices are stopped',
     unconfirmedCount_one: '1 stop not confirmed. Stop it by hand.',

@@ -1,11 +1,12 @@
-import { alertProblems, alerts } from './alerts';
+import type { ProblemCode } from '../../protocol/ApiError';
+import { alerts } from './alerts';
 import { common, commonProblems, metrics, tabs, time } from './common';
 import { deviceProblems, devices } from './devices';
 import { entry, entryProblems } from './entry';
 import { history, historyProblems } from './history';
 import { home } from './home';
 import { memberProblems, members } from './members';
-import { notificationProblems, notifications } from './notifications';
+import { notifications } from './notifications';
 import { routineProblems, routines } from './routines';
 import { accountDeletion, settings } from './settings';
 import { siteProblems, sites } from './sites';
@@ -33,15 +34,13 @@ export const en = {
   /** Keyed by the server's problem and field-error codes. */
   problems: {
     ...commonProblems,
-    ...alertProblems,
     ...deviceProblems,
     ...entryProblems,
     ...historyProblems,
     ...memberProblems,
-    ...notificationProblems,
     ...routineProblems,
     ...siteProblems,
     ...thresholdProblems,
     ...zoneProblems,
-  },
+  } satisfies Record<ProblemCode, string>,
 };

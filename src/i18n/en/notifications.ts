@@ -37,5 +37,3 @@ export const notifications = {
     },
   },
 };
-
-export const notificationProblems = {};

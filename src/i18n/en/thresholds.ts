@@ -46,5 +46,7 @@ export const thresholdProblems = {
   threshold_limit_implausible: "The device can't read a value like this",
   threshold_metric_not_reported: "This device doesn't report that reading",
   threshold_count_exceeded: 'This device has as many thresholds as it can. Delete one first.',
+  fail_safe_requires_critical: 'Only a critical threshold can switch devices off',
+  fail_safe_limit_missing: 'Enter the limit at which these devices switch off',
   fail_safe_target_invalid: 'One of these devices was moved or removed. Check the list.',
 };

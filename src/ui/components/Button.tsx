@@ -1,20 +1,11 @@
 import AwesomeButton from '@rcaferati/react-native-awesome-button';
 import { useState, type ReactNode } from 'react';
-import {
-  ActivityIndicator,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type DimensionValue,
-} from 'react-native';
+import { useWindowDimensions, type DimensionValue } from 'react-native';
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/theme';
 import { EDGE_HEIGHT, MAX_FONT_SCALE, radius, spacing, typography } from '../theme/tokens';
-import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
-
-const FACE_HEIGHT = 50;
-const MAX_LINE_COUNT = 2;
+import { BUTTON_FACE_HEIGHT, BUTTON_LINE_COUNT, ButtonContent } from './ButtonContent';
+import type { IconName } from './Icon';
 
 const palettes = {
   primary: { face: 'outputOn', edge: 'outputOnEdge', content: 'textOnOutput' },
@@ -45,14 +36,14 @@ export function Button(props: ButtonProps): ReactNode {
   const [width, setWidth] = useState<DimensionValue>('100%');
   const palette = isDisabled ? disabledPalette : palettes[variant];
   const textHeight =
-    typography.button.lineHeight * Math.min(fontScale, MAX_FONT_SCALE) * MAX_LINE_COUNT;
+    typography.button.lineHeight * Math.min(fontScale, MAX_FONT_SCALE) * BUTTON_LINE_COUNT;
 
   return (
     <AwesomeButton
       stretch
       containerStyle={{ width }}
       animateSize={false}
-      faceHeight={Math.max(FACE_HEIGHT, textHeight + spacing.xs)}
+      faceHeight={Math.max(BUTTON_FACE_HEIGHT, textHeight + spacing.xs)}
       disabled={isDisabled || isBusy}
       accessibilityLabel={props.accessibleLabel ?? label}
       dangerouslySetPressableProps={{
@@ -73,24 +64,7 @@ export function Button(props: ButtonProps): ReactNode {
         animationDuration: 0,
       }}
     >
-      <View style={styles.content}>
-        {isBusy && <ActivityIndicator aria-hidden color={colors[palette.content]} />}
-        {!isBusy && icon && <Icon name={icon} size={20} color={palette.content} />}
-        <Text
-          variant="button"
-          color={palette.content}
-          align="center"
-          numberOfLines={MAX_LINE_COUNT}
-          style={styles.label}
-        >
-          {label}
-        </Text>
-      </View>
+      <ButtonContent label={label} icon={icon} color={palette.content} isBusy={isBusy} />
     </AwesomeButton>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, flexShrink: 1 },
-  label: { flexShrink: 1 },
-});

@@ -1,17 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../i18n/errorMessages';
-import { ApiError } from '../../protocol/ApiError';
+import { isUnreachable } from '../../protocol/ApiError';
 import { Button } from './Button';
 import { EmptyView } from './EmptyView';
 import { Skeleton } from './Skeleton';
 
 export function ErrorView({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
   const { t } = useTranslation();
-  const isUnreachable = error instanceof ApiError && error.code === 'unreachable';
   return (
     <EmptyView
-      icon={isUnreachable ? 'cloud-off-outline' : 'alert-circle-outline'}
+      icon={isUnreachable(error) ? 'cloud-off-outline' : 'alert-circle-outline'}
       title={t('common.loadFailed')}
       message={getErrorMessage(error)}
     >

@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { useSendCommand, type CommandRequest } from '../../app/commands';
 import type { Device } from '../../app/dashboard';
 import { getErrorMessage } from '../../i18n/errorMessages';
-import { ApiError } from '../../protocol/ApiError';
+import { isRefusal } from '../../protocol/ApiError';
 import { useToast } from '../components/Toast';
 
 export type ControlDevice = (device: Device, request: CommandRequest) => void;
@@ -14,11 +14,9 @@ function getTimeoutMessage({ action }: CommandRequest, name: string): string {
   return t('devices.commandError.timeout', { name });
 }
 
-/** Without a response, the command may or may not have been stored. */
 function getRequestErrorMessage(error: unknown, { action }: CommandRequest, name: string): string {
-  const isUnreachable = error instanceof ApiError && error.code === 'unreachable';
-  if (!isUnreachable) return getErrorMessage(error);
-  const key = action === 'estop' ? 'stopUnreachable' : 'unreachable';
+  if (isRefusal(error)) return getErrorMessage(error);
+  const key = action === 'estop' ? 'stopOutcomeUnknown' : 'outcomeUnknown';
   return t(`devices.commandError.${key}`, { name });
 }
 

@@ -8,4 +8,5 @@ export const COMMON_PROBLEMS = {
   rate_limited: { status: 429, title: 'Too many requests' },
   internal_error: { status: 500, title: 'Internal server error' },
   service_unavailable: { status: 503, title: 'The server is temporarily unavailable' },
+  broker_unavailable: { status: 503, title: 'The MQTT broker is not connected' },
 } as const;

@@ -8,6 +8,7 @@ import { useSite } from '../../../app/currentSite';
 import type { Device } from '../../../app/dashboard';
 import { formatDeviceNames } from '../../../format/deviceNames';
 import { getErrorMessage } from '../../../i18n/errorMessages';
+import { isRefusal } from '../../../protocol/ApiError';
 import { Button } from '../../components/Button';
 import { ErrorText } from '../../components/ErrorText';
 import { Notice } from '../../components/Notice';
@@ -29,7 +30,9 @@ export function SiteStopSheet({ outputs, onClose }: SiteStopSheetProps): ReactNo
   const lifeSupportOutputs = outputs.filter((device) => device.isLifeSupport);
   const hasLifeSupport = lifeSupportOutputs.length > 0;
   const canSpareLifeSupport = hasLifeSupport && lifeSupportOutputs.length < outputs.length;
-  const errorMessage = isOffline ? t('home.stop.unreachable') : getErrorMessage(stop.error);
+  const errorMessage = isRefusal(stop.error)
+    ? getErrorMessage(stop.error)
+    : t('home.stop.outcomeUnknown');
 
   function renderStopButton(label: string, includeLifeSupport: boolean): ReactNode {
     return (

@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../../app/connectivity';
 import { usePermissions } from '../../../app/currentSite';
 import { useRoutineRequests } from '../../../app/routines';
-import { useServices } from '../../../app/services';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import type { RoutineRun } from '../../../protocol/routineTypes';
-import { Button } from '../../components/Button';
 import { ErrorText } from '../../components/ErrorText';
+import { StopButton } from '../../components/StopButton';
 
 export function isSequenceRunning(run: RoutineRun): boolean {
   return run.result === null && run.actions.some(({ type }) => type === 'sequence');
@@ -18,7 +17,6 @@ export function isSequenceRunning(run: RoutineRun): boolean {
 export function StopRunButton(props: { runId: string; routineName?: string }): ReactNode {
   const { runId, routineName: name } = props;
   const { t } = useTranslation();
-  const { haptics } = useServices();
   const { canControl } = usePermissions();
   const isOffline = useIsOffline();
   const stop = useMutation({ mutationFn: useRoutineRequests().stopRun });
@@ -26,17 +24,13 @@ export function StopRunButton(props: { runId: string; routineName?: string }): R
   return (
     <>
       <ErrorText message={stop.isError ? getErrorMessage(stop.error) : undefined} />
-      <Button
-        variant="stop"
+      <StopButton
         icon="stop"
         label={t('routines.progress.stop')}
         accessibleLabel={name && t('routines.progress.stopRoutine', { name })}
         isBusy={stop.isPending}
         isDisabled={isOffline}
-        onPress={() => {
-          haptics.playStop();
-          stop.mutate(runId);
-        }}
+        onPress={() => stop.mutate(runId)}
       />
     </>
   );

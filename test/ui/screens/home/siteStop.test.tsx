@@ -35,12 +35,12 @@ test('an unconfirmed stop names the device that may still run', async () => {
   expect(await screen.findByText('May still be running: North Pump')).toBeOnTheScreen();
 });
 
-test('a failed stop keeps the sheet open with its error', async () => {
+test('a stop that the server fails to answer says to stop at the devices', async () => {
   const { api } = await renderHome();
   api.refuse(STOP_ROUTE, 500, 'internal_error');
   await pressControl('Emergency stop');
   await pressControl('Stop everything');
-  await screen.findByText('Something went wrong. Try again.');
+  await screen.findByText(/may not have gone through. Try again, or stop at the devices/);
   expect(screen.getByRole('button', { name: 'Stop everything' })).toBeEnabled();
 });
 
@@ -61,4 +61,13 @@ test('a Viewer cannot clear', async () => {
   await renderHome({ role: 'viewer', devices: [createDevice(createStoppedFields())] });
   await screen.findByText('1 device is stopped');
   expect(screen.queryByRole('button', { name: 'Clear' })).toBeNull();
+});
+
+test('a stop can be sent again while its request stalls', async () => {
+  const { api } = await renderHome();
+  api.routes[STOP_ROUTE] = () => new Promise(() => undefined);
+  await pressControl('Emergency stop');
+  await pressControl('Stop everything');
+  await pressControl('Stop everything');
+  expect(await waitForBodies(api, STOP_ROUTE, 2)).toHaveLength(2);
 });
