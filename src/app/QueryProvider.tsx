@@ -2,11 +2,13 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { MutationCache, QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import {
   PersistQueryClientProvider,
+  type PersistedClient,
   type PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { ApiError } from '../protocol/ApiError';
+import { getClockOffset, updateClockOffset } from '../protocol/serverClock';
 import { getAccountKey } from '../storage/accountStorage';
 import { useServices, type KeyValueStorage } from './services';
 import { SITES_QUERY_KEY } from './sites';
@@ -30,6 +32,19 @@ function createQueryClient(): QueryClient {
   return queryClient;
 }
 
+/** The cache's update times are the phone's, so an offline start needs the clock offset too. */
+function serializeCache(client: PersistedClient): string {
+  return JSON.stringify({ ...client, clockOffsetMs: getClockOffset() });
+}
+
+function deserializeCache(json: string): PersistedClient {
+  const { clockOffsetMs, ...client } = JSON.parse(json) as PersistedClient & {
+    clockOffsetMs: number;
+  };
+  updateClockOffset(clockOffsetMs);
+  return client;
+}
+
 interface Persistence {
   options: Omit<PersistQueryClientOptions, 'queryClient'>;
   setWritable: (isWritable: boolean) => void;
@@ -45,6 +60,8 @@ function createPersistence(storage: KeyValueStorage, userId: string): Persistenc
       setItem: async (key, value) => isStorageWritable && storage.setItem(key, value),
       removeItem: (key) => storage.multiRemove([key]),
     },
+    serialize: serializeCache,
+    deserialize: deserializeCache,
   });
   return {
     setWritable: (isWritable) => {

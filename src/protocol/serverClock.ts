@@ -14,7 +14,15 @@ export function toServerTime(phoneTimeMs: number): number {
 }
 
 export function synchronizeClock(dateHeader: unknown): void {
-  const measuredOffsetMs = Date.parse(String(dateHeader)) - Date.now();
+  updateClockOffset(Date.parse(String(dateHeader)) - Date.now());
+}
+
+/** The server's time minus the phone's, in milliseconds. */
+export function getClockOffset(): number {
+  return offsetMs;
+}
+
+export function updateClockOffset(measuredOffsetMs: number): void {
   if (Math.abs(measuredOffsetMs - offsetMs) > OFFSET_TOLERANCE_MS) {
     offsetMs = measuredOffsetMs;
     listeners.forEach((listener) => listener());
