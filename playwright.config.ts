@@ -6,8 +6,8 @@ export default defineConfig({
   globalSetup: './e2e/support/globalSetup.ts',
   fullyParallel: true,
   forbidOnly: true,
-  // Each worker runs a browser and a server.
-  workers: '50%',
+  // Each worker runs a browser and a server, and spends much of its time waiting for a poll.
+  workers: 2,
   timeout: 240_000,
   // The app polls every 5 s, and a loaded machine adds to that.
   expect: { timeout: 30_000 },

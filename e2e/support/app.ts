@@ -57,6 +57,7 @@ export function goBack(page) {
  * so the app's polls are held until then. Resolves to the command as the API first returned it.
  */
 export async function toggleAndExpectSending(page, { apiUrl }, device) {
+  await expect(getSwitch(page, device.name)).toBeEnabled();
   let releasePolls;
   const release = new Promise((resolve) => (releasePolls = resolve));
   await page.route(`${apiUrl}/**`, async (route) => {

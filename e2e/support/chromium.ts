@@ -5,16 +5,17 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** The installed Chromium: CHROMIUM_PATH, or the first on PATH. The tests download no browser. */
 export function findChromium() {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  const candidates = CHROMIUM_PATH
-    ? [CHROMIUM_PATH]
+  const configuredPath = process.env.CHROMIUM_PATH;
+  const directories = process.env.PATH.split(path.delimiter);
+  const candidates = configuredPath
+    ? [configuredPath]
     : EXECUTABLE_NAMES.flatMap((name) =>
-        PATH.split(path.delimiter).map((directory) => path.join(directory, name)),
+        directories.map((directory) => path.join(directory, name)),
       );
   const executablePath = candidates.find((candidate) => existsSync(candidate));
   if (executablePath) return executablePath;
-  const location = CHROMIUM_PATH
-    ? `at CHROMIUM_PATH (${CHROMIUM_PATH})`
+  const location = configuredPath
+    ? `at CHROMIUM_PATH (${configuredPath})`
     : `on PATH (as ${EXECUTABLE_NAMES.join(', ')})`;
   throw new Error(
     `Chromium was not found ${location}. Install it, or set CHROMIUM_PATH to its executable.`,

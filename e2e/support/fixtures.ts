@@ -19,6 +19,7 @@ export const test = baseTest.extend({
   /** DEV_CLOCK, by default a Monday at 09:00 in Berlin. Null selects real time. */
   devClock: ['2026-06-01T07:00:00Z', { option: true }],
 
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
   async database({}, provide) {
     const database = await createDatabase(process.env.E2E_TEMPLATE_DATABASE);
     await provide(database);
@@ -41,8 +42,11 @@ export const test = baseTest.extend({
     await provide(await createFarm({ owner, accounts, devConsole }));
   },
 
-  /** Fails the test on an uncaught exception or a console error in any page. */
-  async context({ context }, provide) {
+  /**
+   * Fails the test on an uncaught exception or a console error in any page. Naming `server` first
+   * makes it outlive the pages, so that a failure's snapshot does not show the app offline.
+   */
+  async context({ server: _server, context }, provide) {
     const errors = [];
     context.on('weberror', (webError) => errors.push(webError.error().stack));
     context.on('console', (message) => {
