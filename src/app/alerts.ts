@@ -67,3 +67,13 @@ export function useAcknowledgeAlert(): UseMutationResult<Alert, Error, string> {
     },
   });
 }
+
+export function useAcknowledgeResolvedAlerts(): UseMutationResult<unknown, Error, void> {
+  const api = useApi();
+  const { id } = useSite();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => api.post('/sites/{id}/ack-resolved-alerts', { path: { id } }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: ALERTS_QUERY_KEY }),
+  });
+}

@@ -77,15 +77,18 @@ export async function getAlertSummary(
     .where('at', '>', addDays(now, -1))
     .limit(RECENT_ALERT_COUNT)
     .execute();
-  const { unacknowledgedCount } = await database
+  const counts = await database
     .selectFrom('alerts')
-    .select(({ fn }) => fn.countAll<number>().as('unacknowledgedCount'))
+    .select(({ fn }) => [
+      fn.countAll<number>().as('unacknowledgedCount'),
+      fn.count<number>('resolvedAt').as('resolvedCount'),
+    ])
     .where('siteId', '=', siteId)
     .where('acknowledgedAt', 'is', null)
     .where('severity', '>', 'info')
     .executeTakeFirstOrThrow();
   return {
-    unacknowledgedCount,
+    ...counts,
     criticalAlert: criticalRow ? toAlert(criticalRow, reader) : null,
     recentAlerts: recentRows.map((row) => toAlert(row, reader)),
   };
@@ -103,5 +106,22 @@ export async function acknowledgeAlert(
     .set({ acknowledgedBy: userId, acknowledgedAt: now })
     .where('id', '=', alertId)
     .where('acknowledgedAt', 'is', null)
+    .execute();
+}
+
+/** An unresolved alert is left alone, so that this can never silence a live problem. */
+export async function acknowledgeResolvedAlerts(
+  database: Database,
+  siteId: string,
+  userId: string,
+  now: Date,
+): Promise<void> {
+  await database
+    .updateTable('alerts')
+    .set({ acknowledgedBy: userId, acknowledgedAt: now })
+    .where('siteId', '=', siteId)
+    .where('acknowledgedAt', 'is', null)
+    .where('severity', '>', 'info')
+    .where('resolvedAt', 'is not', null)
     .execute();
 }

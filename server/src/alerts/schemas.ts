@@ -38,6 +38,7 @@ export type Alert = z.infer<typeof alertSchema>;
 export const alertSummarySchema = z
   .object({
     unacknowledgedCount: z.int().describe('Unacknowledged warnings and critical alerts'),
+    resolvedCount: z.int().describe('How many of those are resolved'),
     criticalAlert: alertSchema
       .nullable()
       .describe('The newest unacknowledged critical alert, unresolved ones first'),

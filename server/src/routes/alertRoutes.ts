@@ -1,4 +1,10 @@
-import { acknowledgeAlert, getAlert, getAlertSummary, listAlerts } from '../alerts/alertQueries.js';
+import {
+  acknowledgeAlert,
+  acknowledgeResolvedAlerts,
+  getAlert,
+  getAlertSummary,
+  listAlerts,
+} from '../alerts/alertQueries.js';
 import { alertSchema, alertSeveritySchema, alertSummarySchema } from '../alerts/schemas.js';
 import { runTransaction } from '../database/database.js';
 import { pageQuerySchema } from '../http/pagination.js';
@@ -42,5 +48,16 @@ export const alertRoutes = [
         await resolveAcknowledgedDryRunAlert(transaction, id, now);
         return getAlert(transaction, id, reader);
       }),
+  }),
+
+  defineRoute({
+    operationId: 'acknowledgeResolvedAlerts',
+    summary: 'Acknowledge every resolved warning and critical alert of a site',
+    method: 'post',
+    path: '/sites/:id/ack-resolved-alerts',
+    access: { role: 'operator', resource: 'sites' },
+    response: { status: 204 },
+    handle: ({ site, caller, now }, { database }) =>
+      acknowledgeResolvedAlerts(database, site.id, caller.userId, now),
   }),
 ];

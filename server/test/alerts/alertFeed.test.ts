@@ -1,5 +1,5 @@
 import { expect } from 'vitest';
-import { raiseAlerts } from '../../src/alerts/raiseAlerts.js';
+import { raiseAlerts, resolveAlerts } from '../../src/alerts/raiseAlerts.js';
 import { runTransaction } from '../../src/database/database.js';
 import { test } from '../support/fixtures.js';
 
@@ -82,4 +82,18 @@ test('the summary prefers an unresolved critical alert to a newer resolved one',
   const { body } = await farm.viewer.api.get(`/sites/${farm.site.id}/alert-summary`);
 
   expect(body.criticalAlert.title).toBe('A');
+});
+
+test('acknowledging the resolved alerts leaves the unresolved ones', async ({ server, farm }) => {
+  await raiseTestAlerts(server, farm, [{ title: 'A' }, { title: 'B' }]);
+  await runTransaction(server.database, (transaction) =>
+    resolveAlerts(transaction, ['A'], server.clock.now()),
+  );
+
+  await farm.operator.api.post(`/sites/${farm.site.id}/ack-resolved-alerts`).expect(204);
+
+  expect(await farm.listAlerts()).toMatchObject([
+    { title: 'B', acknowledgedBy: null },
+    { title: 'A', acknowledgedBy: farm.operator.id },
+  ]);
 });

@@ -53,6 +53,7 @@ export const ACCESS_TABLE = {
   'POST /devices/:id/commands': 'operator',
   'POST /sites/:id/clear-estop': 'operator',
   'POST /alerts/:id/ack': 'operator',
+  'POST /sites/:id/ack-resolved-alerts': 'operator',
   'POST /devices/:id/thresholds': 'operator',
   'PUT /thresholds/:id': 'operator',
   'POST /routines': 'operator',

@@ -3,6 +3,7 @@ export const alerts = {
   severities: { critical: 'Critical', warning: 'Warning', info: 'Info' },
   acknowledge: 'Acknowledge',
   acknowledgeAlert: 'Acknowledge: {{title}}',
+  acknowledgeResolved: 'Acknowledge the {{count}} that are over',
   acknowledgedBy: 'Acknowledged by {{name}}.',
   acknowledgedByFormerMember: 'Acknowledged by a former member.',
   notAcknowledged: 'Not acknowledged yet.',

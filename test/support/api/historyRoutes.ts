@@ -39,12 +39,18 @@ export function createHistoryRoutes(state): FakeRoutes {
         acknowledgedBy: state.user.id,
         acknowledgedByName: state.user.displayName,
       }),
+    'POST /sites/{id}/ack-resolved-alerts': () => {
+      for (const alert of state.alerts) alert.acknowledgedAt ??= alert.resolvedAt;
+    },
     'GET /sites/{id}/alert-summary': ({ path }) => {
       const alerts = state.alerts.filter(
         ({ siteId, acknowledgedAt }) => siteId === path.id && !acknowledgedAt,
       );
       return {
         unacknowledgedCount: alerts.filter(({ severity }) => severity !== 'info').length,
+        resolvedCount: alerts.filter(
+          ({ severity, resolvedAt }) => severity !== 'info' && resolvedAt,
+        ).length,
         criticalAlert: alerts.find(({ severity }) => severity === 'critical') ?? null,
         recentAlerts: alerts,
       };

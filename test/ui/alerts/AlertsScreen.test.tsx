@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { AlertsScreen } from '../../../src/ui/screens/alerts/AlertsScreen';
 import { createFakeApi } from '../../support/api/createFakeApi';
 import { createAlert } from '../../support/api/historyFixtures';
@@ -115,4 +115,21 @@ test('tapping an alert of the whole site opens Home', async () => {
   await userEvent.press(await screen.findByRole('button', { name: /No message since/ }));
 
   expect(await screen.findByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
+});
+
+test('the alerts that are over are acknowledged together', async () => {
+  const resolvedAt = '2020-09-02T22:30:00Z';
+  await renderAlerts({
+    alerts: [
+      createAlert({ id: 'a', resolvedAt }),
+      createAlert({ id: 'b', resolvedAt }),
+      createAlert(),
+    ],
+  });
+
+  await userEvent.press(
+    await screen.findByRole('button', { name: 'Acknowledge the 2 that are over' }),
+  );
+
+  await waitFor(() => expect(screen.getAllByRole('button', ACKNOWLEDGE)).toHaveLength(1));
 });

@@ -1,12 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAlertFeedQuery, type AlertSeverity } from '../../../app/alerts';
+import { useAlertFeedQuery, useAlertSummaries, type AlertSeverity } from '../../../app/alerts';
+import { usePermissions, useSite } from '../../../app/currentSite';
 import { Button } from '../../components/Button';
 import { Chip, ChipRow } from '../../components/Chip';
 import { DayGroupedList } from '../../components/DayGroupedList';
 import { EmptyView } from '../../components/EmptyView';
 import { FilterBar } from '../../components/FilterBar';
 import { ScreenBody } from '../../components/ScreenBody';
+import { AcknowledgeResolvedButton } from './AcknowledgeResolvedButton';
 import { AlertCard } from './AlertCard';
 import { SEVERITIES } from './alertPresentation';
 
@@ -14,6 +16,12 @@ export function AlertsScreen(): ReactNode {
   const { t } = useTranslation();
   const [severity, setSeverity] = useState<AlertSeverity>();
   const query = useAlertFeedQuery(severity);
+  const { canControl } = usePermissions();
+  const [summary] = useAlertSummaries([useSite()]);
+  const resolvedCount = summary?.resolvedCount ?? 0;
+  const footer = canControl && resolvedCount > 1 && (
+    <AcknowledgeResolvedButton resolvedCount={resolvedCount} />
+  );
 
   const emptyView = severity ? (
     <EmptyView icon="bell-check-outline" title={t(`alerts.empty.${severity}`)}>
@@ -33,7 +41,7 @@ export function AlertsScreen(): ReactNode {
   );
 
   return (
-    <ScreenBody isScrollable={false}>
+    <ScreenBody isScrollable={false} footer={footer}>
       <FilterBar>
         <ChipRow>
           {[undefined, ...SEVERITIES].map((option) => (
