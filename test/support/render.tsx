@@ -19,7 +19,8 @@ async function renderWithServices(createTree, options) {
   return { api, services };
 }
 
-function renderSignedIn(element, options) {
+/** Renders `element`, which brings its own navigator, in a signed-in app. */
+export function renderSignedIn(element, options = {}) {
   return renderWithServices(
     (services) => (
       <AppProviders services={services}>

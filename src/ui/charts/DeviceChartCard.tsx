@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useChartQuery, useRunTimeQuery, type ChartRange } from '../../app/charts';
-import { useIsOffline } from '../../app/connectivity';
 import type { Device } from '../../app/dashboard';
 import { useMetrics } from '../../app/metrics';
 import { useSiteTime } from '../../app/siteTime';
@@ -22,11 +21,12 @@ const RANGES: ChartRange[] = ['1h', '24h', '7d', '30d'];
 
 interface DeviceChartCardProps {
   device: Device;
+  isCached: boolean;
   thresholds: ChartThreshold[] | undefined;
 }
 
 /** The chart of a device's readings; for an output without readings, its run time this week. */
-export function DeviceChartCard({ device, thresholds }: DeviceChartCardProps): ReactNode {
+export function DeviceChartCard({ device, isCached, thresholds }: DeviceChartCardProps): ReactNode {
   const { t } = useTranslation();
   const { getLabel } = useMetrics();
   const { getLocalDate, timeZoneNote } = useSiteTime();
@@ -56,7 +56,7 @@ export function DeviceChartCard({ device, thresholds }: DeviceChartCardProps): R
           ))}
         </ChipRow>
       )}
-      {hasHeader && <CurrentValue device={device} metric={metric} />}
+      {hasHeader && <CurrentValue device={device} isCached={isCached} metric={metric} />}
       <MetricChart
         key={metric + range}
         deviceId={device.id}
@@ -79,15 +79,20 @@ export function DeviceChartCard({ device, thresholds }: DeviceChartCardProps): R
   );
 }
 
-function CurrentValue({ device, metric }: { device: Device; metric: Metric }): ReactNode {
+interface CurrentValueProps {
+  device: Device;
+  metric: Metric;
+  isCached: boolean;
+}
+
+function CurrentValue({ device, metric, isCached }: CurrentValueProps): ReactNode {
   const { t } = useTranslation();
   const { getLabel, getUnit, formatNumber } = useMetrics();
   const { formatMoment, getLocalDate } = useSiteTime();
-  const isOffline = useIsOffline();
   const today = getLocalDate(getServerNow());
   const runTime = useRunTimeQuery(device.id, { from: today, to: today }, device.hasOutput).data;
   const reading = device.latestReadings.find((latest) => latest.metric === metric);
-  const isCurrent = reading !== undefined && !reading.isStale && !isOffline;
+  const isCurrent = reading !== undefined && !reading.isStale && !isCached;
   const label = getLabel(metric);
   return (
     <ChartHeader

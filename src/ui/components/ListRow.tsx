@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useServices } from '../../app/services';
 import type { ColorName } from '../theme/colors';
 import { spacing } from '../theme/tokens';
 import { ErrorText } from './ErrorText';
@@ -86,13 +87,17 @@ interface SwitchRowProps extends RowContentProps {
 
 export function SwitchRow(props: SwitchRowProps): ReactNode {
   const { isOn, onChange, isBusy, accessibleLabel, ...content } = props;
+  const { haptics } = useServices();
   return (
     <Touchable
       role="switch"
       aria-label={accessibleLabel}
       aria-checked={isOn}
       disabled={content.isDisabled || isBusy}
-      onPress={() => onChange(!isOn)}
+      onPress={() => {
+        haptics.playToggle();
+        onChange(!isOn);
+      }}
       style={styles.row}
     >
       <RowContent {...content} />

@@ -1,9 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useBottomPadding } from '../hooks/useBottomPadding';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { createStyles } from '../theme/theme';
 import { spacing } from '../theme/tokens';
+import { FormScrollView } from './FormScrollView';
 
 export interface ScreenBodyProps extends PropsWithChildren {
   /** Stays at the bottom, above the keyboard and the home bar. */
@@ -22,13 +23,12 @@ export function ScreenBody(props: ScreenBodyProps): ReactNode {
   return (
     <View style={styles.body}>
       {isScrollable ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FormScrollView
           refreshControl={refreshControl}
           contentContainerStyle={[styles.content, !footer && { paddingBottom }]}
         >
           {children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View style={[styles.body, !footer && { paddingBottom: paddingBottom - spacing.md }]}>
           {children}

@@ -1,11 +1,13 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme/tokens';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { SheetFrame } from './SheetFrame';
+import { useIsSheetPresented } from './SheetPresenter';
 import { Text } from './Text';
 
 interface SheetProps extends PropsWithChildren {
@@ -22,12 +24,14 @@ interface SheetProps extends PropsWithChildren {
   isFullHeight?: boolean;
 }
 
-/** A bottom sheet, open for as long as it is mounted. Mount at most one at a time. */
+/** A bottom sheet, open for as long as it is mounted. */
 export function Sheet(props: SheetProps): ReactNode {
   const { title, subtitle, onClose, onBack, footer, isDirty, isFullHeight, children } = props;
   const { t } = useTranslation();
   const [isDiscardPending, setIsDiscardPending] = useState(false);
   const requestClose = isDirty ? () => setIsDiscardPending(true) : onClose;
+
+  if (!useIsSheetPresented()) return null;
 
   return (
     <SheetFrame
@@ -55,9 +59,7 @@ export function Sheet(props: SheetProps): ReactNode {
           onPress={requestClose}
         />
       </View>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        {children}
-      </ScrollView>
+      <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
       {isDiscardPending ? (
         <View style={styles.footer}>
           <Text role="alert" variant="bodyStrong" align="center">

@@ -1,7 +1,8 @@
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { Animated, KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { Animated, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomPadding } from '../hooks/useBottomPadding';
+import { useKeyboardInset } from '../hooks/useKeyboardInset';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { createStyles } from '../theme/theme';
 import { spacing } from '../theme/tokens';
@@ -24,6 +25,8 @@ export function SheetFrame(props: SheetFrameProps): ReactNode {
   const { label, isFullHeight, onDismiss, onAndroidBack, children } = props;
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  // KeyboardAvoidingView misses a keyboard that is already open when the sheet mounts.
+  const keyboardInset = useKeyboardInset();
   const paddingBottom = useBottomPadding();
   const isMotionReduced = useReducedMotion();
   const [translateY] = useState(() => new Animated.Value(isMotionReduced ? 0 : ENTRY_DISTANCE));
@@ -46,9 +49,9 @@ export function SheetFrame(props: SheetFrameProps): ReactNode {
       aria-label={label}
       onRequestClose={onAndroidBack}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.scrim, { paddingTop: top + spacing.xl }]}
+      <View
+        testID="sheet-scrim"
+        style={[styles.scrim, { paddingTop: top + spacing.xl, paddingBottom: keyboardInset }]}
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
         <Animated.View
@@ -61,7 +64,7 @@ export function SheetFrame(props: SheetFrameProps): ReactNode {
         >
           {children}
         </Animated.View>
-      </KeyboardAvoidingView>
+      </View>
     </Modal>
   );
 }

@@ -1,4 +1,10 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import {
+  StackActions,
+  useNavigation,
+  usePreventRemove,
+  useRoute,
+  type NavigationAction,
+} from '@react-navigation/native';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../components/ConfirmSheet';
@@ -14,12 +20,15 @@ interface DiscardPrompt {
 export function useDiscardPrompt(isDirty: boolean): DiscardPrompt {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const route = useRoute();
   const isLeavingAllowed = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(isDirty, ({ data }) => {
-    if (isLeavingAllowed.current) navigation.dispatch(data.action);
-    else setBlockedAction(data.action);
+    if (isLeavingAllowed.current) return navigation.dispatch(data.action);
+    // A covered screen cannot present its prompt.
+    if (!navigation.isFocused()) navigation.dispatch(StackActions.popTo(route.name, route.params));
+    setBlockedAction(data.action);
   });
 
   return {

@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SheetPresenter } from '../components/SheetPresenter';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { useTheme } from '../theme/theme';
 import { Stack } from './stack';
@@ -27,11 +28,19 @@ export function StackContainer({ initialState, children }: StackContainerProps):
 
   return (
     <NavigationContainer theme={theme} initialState={initialState}>
-      <Stack.Navigator
-        screenOptions={{ headerShown: false, animation, title: t('common.appName') }}
-      >
-        {children}
-      </Stack.Navigator>
+      <SheetPresenter>
+        <Stack.Navigator
+          screenOptions={{
+            headerShown: false,
+            animation,
+            title: t('common.appName'),
+            // On iOS 26 a swipe anywhere goes back by default, which takes drags from sliders and charts.
+            fullScreenGestureEnabled: false,
+          }}
+        >
+          {children}
+        </Stack.Navigator>
+      </SheetPresenter>
     </NavigationContainer>
   );
 }

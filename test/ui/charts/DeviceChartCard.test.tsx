@@ -106,3 +106,9 @@ test('a chart that failed to load can be loaded again', async () => {
 
   expect(await screen.findByRole('img')).toBeOnTheScreen();
 });
+
+test('a value from the cache is shown with its time', async () => {
+  await renderComponent(<DeviceChartCard device={createDevice()} isCached thresholds={[]} />);
+
+  expect(await screen.findByText(/^Current draw at /)).toBeOnTheScreen();
+});

@@ -77,7 +77,7 @@ function DeviceDetail({ device, zone, query }: DeviceContext): ReactNode {
       )}
       {/* The chart card shows one metric's value itself. */}
       {device.metrics.length > 1 && <LiveValuesCard device={device} isCached={isCached} />}
-      <DeviceChartCard device={device} thresholds={thresholds} />
+      <DeviceChartCard device={device} isCached={isCached} thresholds={thresholds} />
       <DeviceSettingsCard device={device} thresholds={thresholds} />
       {isOwner && (
         <ListCard>

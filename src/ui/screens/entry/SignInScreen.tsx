@@ -10,7 +10,7 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { SubmitButton } from '../../components/SubmitButton';
 import { Text } from '../../components/Text';
 import { useForm } from '../../hooks/useForm';
-import { useKeyboardVisible } from '../../hooks/useKeyboardVisible';
+import { useKeyboardInset } from '../../hooks/useKeyboardInset';
 import type { ScreenProps } from '../../navigation/stack';
 import { spacing } from '../../theme/tokens';
 import { Logo } from './Logo';
@@ -21,7 +21,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const { requestCode } = useAuth();
-  const isKeyboardVisible = useKeyboardVisible();
+  const isKeyboardVisible = useKeyboardInset() > 0;
   const scrollView = useRef<ScrollView>(null);
   const form = useForm({
     initialValues: { email: '' },

@@ -83,7 +83,9 @@ export const DeviceTile = memo(function DeviceTile(props: DeviceTileProps): Reac
       </Touchable>
       {hasSwitch && (
         <View style={styles.switch}>
+          {/* The key cancels a press when a filter moves another device into this tile. */}
           <OutputSwitch
+            key={device.id}
             device={device}
             state={state}
             isOnOutputSurface={surface === 'on'}

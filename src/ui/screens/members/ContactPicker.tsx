@@ -6,7 +6,8 @@ import { ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { PermissionNotice } from '../../components/PermissionNotice';
-import { PickerSheet } from '../../components/PickerSheet';
+import { PickerList } from '../../components/PickerList';
+import { SectionLabel } from '../../components/SectionLabel';
 
 export function ContactPicker({ onPick }: { onPick: (email: string) => void }): ReactNode {
   const { t } = useTranslation();
@@ -41,14 +42,19 @@ export function ContactPicker({ onPick }: { onPick: (email: string) => void }): 
       )}
       {status === 'unavailable' && <Notice message={t('members.contactUnavailable')} />}
       {emails?.length === 0 && <Notice message={t('members.contactWithoutEmail')} />}
+      {/* Not a sheet: iOS is still dismissing its contact picker and could not present one. */}
       {emails && emails.length > 1 && (
-        <PickerSheet
-          title={t('members.pickAddress')}
-          options={emails.map((email) => ({ value: email, title: email }))}
-          value={null}
-          onSelect={onPick}
-          onClose={pick.reset}
-        />
+        <>
+          <SectionLabel>{t('members.pickAddress')}</SectionLabel>
+          <PickerList
+            options={emails.map((email) => ({ value: email, title: email }))}
+            value={null}
+            onSelect={(email) => {
+              pick.reset();
+              onPick(email);
+            }}
+          />
+        </>
       )}
     </>
   );

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { expectText, fillField, pressButton, pressRadio } from '../../../support/interactions';
 import { renderScreen } from '../../../support/render';
 
@@ -46,6 +47,14 @@ test('asks which of several addresses to use', async () => {
   await pressRadio('kim@example.org');
 
   expect(await screen.findByDisplayValue('kim@example.org')).toBeOnTheScreen();
+});
+
+test('lists several addresses without a modal', async () => {
+  await pickContact({ status: 'picked', emails: ['kim@example.com', 'kim@example.org'] });
+
+  await screen.findByRole('radio', { name: 'kim@example.org' });
+
+  expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
 });
 
 test.each([
