@@ -17,8 +17,6 @@ import { Text } from './Text';
 
 const SUCCESS_DURATION_MS = 3_500;
 const ERROR_DURATION_MS = 7_000;
-/** Keeps the toast clear of a footer button, such as the emergency stop. */
-const FOOTER_CLEARANCE = 92;
 
 interface Toaster {
   showToast: (message: string) => void;
@@ -28,9 +26,10 @@ interface Toaster {
 
 const ToastContext = createContext<Toaster | null>(null);
 
+/** A toast lies over the header, where it hides no stop control and no keyboard hides it. */
 export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
   const [toast, setToast] = useState<{ message: string; isError: boolean } | null>(null);
   const toaster = useMemo<Toaster>(
     () => ({
@@ -56,7 +55,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
     <ToastContext value={toaster}>
       {children}
       {toast && (
-        <View style={[styles.toast, { bottom: bottom + FOOTER_CLEARANCE }]}>
+        <View style={[styles.toast, { top: top + spacing.xs }]}>
           <Icon name={toast.isError ? 'alert-circle' : 'check-circle'} color="background" />
           <Text
             role={toast.isError ? 'alert' : 'status'}
@@ -86,7 +85,9 @@ const useStyles = createStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    padding: 14,
+    minHeight: 52,
+    paddingVertical: 6,
+    paddingHorizontal: 14,
     borderRadius: radius.tile,
     backgroundColor: colors.text,
     pointerEvents: 'none',
