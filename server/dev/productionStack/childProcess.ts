@@ -5,12 +5,13 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { listenOnLoopback } from '../listen.js';
 
 const POLL_INTERVAL_MS = 50;
-const READY_TIMEOUT_MS = 60_000;
+/** Allows for a dev server that connects 500 simulated devices on a loaded machine. */
+const READY_TIMEOUT_MS = 300_000;
 
 export interface ManagedProcess {
   /** Everything that the process wrote to stdout and stderr. */
   getOutput(): string;
-  /** Polls `isReady`, which may reject meanwhile. Rejects with the output on exit or after 60 s. */
+  /** Polls `isReady`, which may reject meanwhile. Rejects with the output on exit or timeout. */
   waitUntilReady(isReady: () => Promise<boolean>): Promise<void>;
   /** Resolves once the process has exited. `signal` defaults to SIGTERM. */
   stop(signal?: NodeJS.Signals): Promise<void>;
