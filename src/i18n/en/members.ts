@@ -36,6 +36,8 @@ export const members = {
   handOverConfirm: 'Hand over',
   handedOver: '{{name}} is now the Owner',
   invitedTitle: "You're invited",
+  welcomeTitle: 'Welcome to Steading',
+  welcomeMessage: 'Join a site to see its devices and hear its alerts.',
   invitedAs: '{{inviter}} invited you as {{role}}',
   invitedByFormerMember: 'You were invited as {{role}}',
   accept: 'Join',

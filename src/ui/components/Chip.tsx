@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { ColorName } from '../theme/colors';
 import { createStyles } from '../theme/theme';
-import { radius, spacing } from '../theme/tokens';
+import { MIN_TOUCH_SIZE, radius, spacing } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -15,26 +15,31 @@ interface ChipProps {
   /** When defined, the chip has the checkbox role; otherwise it is a button. */
   isSelected?: boolean;
   isDisabled?: boolean;
+  /** Shows only `icon`; screen readers still announce `label`. */
+  isLabelHidden?: boolean;
   accessibleLabel?: string;
 }
 
 export function Chip(props: ChipProps): ReactNode {
   const { label, onPress, icon, iconColor, isSelected, isDisabled, accessibleLabel } = props;
+  const { isLabelHidden } = props;
   const styles = useStyles();
   const textColor = isSelected ? 'background' : isDisabled ? 'textSecondary' : 'text';
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'checkbox'}
       aria-checked={isSelected}
-      aria-label={accessibleLabel}
+      aria-label={isLabelHidden ? label : accessibleLabel}
       disabled={isDisabled}
       onPress={onPress}
     >
-      <View style={[styles.chip, isSelected && styles.selected]}>
+      <View style={[styles.chip, isLabelHidden && styles.iconOnly, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={17} color={(!isSelected && iconColor) || textColor} />}
-        <Text variant="captionStrong" color={textColor}>
-          {label}
-        </Text>
+        {!isLabelHidden && (
+          <Text variant="captionStrong" color={textColor}>
+            {label}
+          </Text>
+        )}
       </View>
     </Touchable>
   );
@@ -69,6 +74,7 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  iconOnly: { minWidth: MIN_TOUCH_SIZE },
   selected: { borderColor: colors.text, backgroundColor: colors.text },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.md },
   rowContent: { gap: spacing.sm, paddingHorizontal: spacing.md },

@@ -4,6 +4,8 @@ import type { ColorName } from '../theme/colors';
 import { createStyles } from '../theme/theme';
 import { Icon, type IconName } from './Icon';
 
+export const ICON_TILE_SIZE = 40;
+
 export function IconTile({ name, color }: { name: IconName; color?: ColorName }): ReactNode {
   const styles = useStyles();
   return (
@@ -15,8 +17,8 @@ export function IconTile({ name, color }: { name: IconName; color?: ColorName })
 
 const useStyles = createStyles((colors) => ({
   tile: {
-    width: 40,
-    height: 40,
+    width: ICON_TILE_SIZE,
+    height: ICON_TILE_SIZE,
     borderRadius: 11,
     alignItems: 'center',
     justifyContent: 'center',

@@ -5,7 +5,7 @@ import type { ColorName } from '../theme/colors';
 import { spacing } from '../theme/tokens';
 import { ErrorText } from './ErrorText';
 import { Icon, type IconName } from './Icon';
-import { IconTile } from './IconTile';
+import { ICON_TILE_SIZE, IconTile } from './IconTile';
 import { SwitchTrack } from './Switch';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -18,6 +18,8 @@ interface RowContentProps {
   icon?: IconName;
   iconColor?: ColorName;
   hasIconTile?: boolean;
+  /** Lines a plain icon and the title up with neighbouring rows that have an icon tile. */
+  isAlignedWithTiles?: boolean;
   value?: string;
   error?: string;
   tone?: keyof typeof toneColors;
@@ -31,7 +33,11 @@ function RowContent(props: RowContentProps): ReactNode {
   return (
     <>
       {icon && hasIconTile && <IconTile name={icon} color={iconColor} />}
-      {icon && !hasIconTile && <Icon name={icon} color={iconColor ?? 'textSecondary'} />}
+      {icon && !hasIconTile && (
+        <View style={props.isAlignedWithTiles && styles.tileColumn}>
+          <Icon name={icon} color={iconColor ?? 'textSecondary'} />
+        </View>
+      )}
       <View style={styles.texts}>
         <Text variant="bodyStrong" color={titleColor}>
           {title}
@@ -148,6 +154,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     paddingHorizontal: 2,
   },
+  tileColumn: { width: ICON_TILE_SIZE, alignItems: 'center' },
   texts: { flex: 1, gap: 1 },
   value: { maxWidth: '45%' },
 });

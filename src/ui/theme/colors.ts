@@ -40,8 +40,8 @@ export const lightColors: Colors = {
   outputOnEdge: '#b58900',
   info: '#14639e',
   ok: '#0f6e66',
-  warning: '#a83c0d',
+  warning: '#a04c00',
   critical: '#b3201e',
   criticalSurface: '#fbe0d9',
-  scrim: 'rgba(0, 43, 54, 0.5)',
+  scrim: 'rgba(0, 16, 21, 0.55)',
 };

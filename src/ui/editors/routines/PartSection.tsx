@@ -61,6 +61,7 @@ export function PartSection<Part extends Trigger | Condition | Action>(
         ))}
         {canControl && parts.length < maxCount && (
           <ListRow
+            isAlignedWithTiles
             tone="action"
             icon="plus"
             title={props.addLabel}

@@ -51,6 +51,7 @@ export function LocationSection({ location, error, onChange }: LocationSectionPr
         )}
         <ListRow
           icon="crosshairs-gps"
+          isAlignedWithTiles
           tone="action"
           title={t(locate.isPending ? 'sites.locating' : 'sites.useMyLocation')}
           isDisabled={locate.isPending}
@@ -58,6 +59,7 @@ export function LocationSection({ location, error, onChange }: LocationSectionPr
         />
         <ListRow
           icon="magnify"
+          isAlignedWithTiles
           tone="action"
           title={t('sites.searchPlace')}
           onPress={() => setIsSearchOpen(true)}

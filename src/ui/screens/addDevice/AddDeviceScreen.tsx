@@ -16,6 +16,7 @@ import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
 import { TextField } from '../../components/TextField';
 import { useForm } from '../../hooks/useForm';
+import { LabelIllustration } from './LabelIllustration';
 import { ScannerView } from './ScannerView';
 import { useCameraPermission } from './useCameraPermission';
 
@@ -94,6 +95,7 @@ function SerialStep(): ReactNode {
             onSubmitEditing={form.submit}
             {...form.bindField('serial')}
           />
+          <LabelIllustration />
           {status === 'granted' && (
             <TextButton label={t('devices.add.scanInstead')} onPress={() => setIsTyping(false)} />
           )}

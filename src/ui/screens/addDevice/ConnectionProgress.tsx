@@ -76,7 +76,7 @@ export function ConnectionProgress(props: ConnectionProgressProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: spacing.xs, paddingHorizontal: spacing.md },
+  summary: { gap: spacing.xs, padding: spacing.md },
   spacious: { gap: spacing.md, paddingTop: 40, paddingBottom: spacing.lg },
   title: { marginTop: spacing.sm },
 });

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { Device } from '../../../app/dashboard';
 import { isRunning, needsAttention } from '../../../app/deviceState';
 import { Chip, ChipRow } from '../../components/Chip';
@@ -42,7 +43,17 @@ export function DashboardFilters(props: DashboardFiltersProps): ReactNode {
   return (
     <>
       <ChipRow>
+        {!isLargeSite && (
+          <Chip
+            isLabelHidden
+            icon="magnify"
+            label={t('common.search')}
+            isSelected={isSearchOpen}
+            onPress={toggleSearch}
+          />
+        )}
         <Chip
+          isLabelHidden
           icon="star"
           iconColor="accent"
           label={t('home.favourites')}
@@ -62,14 +73,6 @@ export function DashboardFilters(props: DashboardFiltersProps): ReactNode {
           label={t('home.attention', { count: attentionCount })}
           {...bindFilter('attention')}
         />
-        {!isLargeSite && (
-          <Chip
-            icon="magnify"
-            label={t('common.search')}
-            isSelected={isSearchOpen}
-            onPress={toggleSearch}
-          />
-        )}
         <Chip
           icon="view-grid-outline"
           label={t('zones.title')}
@@ -77,13 +80,17 @@ export function DashboardFilters(props: DashboardFiltersProps): ReactNode {
         />
       </ChipRow>
       {(isLargeSite || isSearchOpen) && (
-        <SearchField
-          label={t('home.searchLabel')}
-          autoFocus={isSearchOpen}
-          value={selection.searchText}
-          onChangeText={(searchText) => onChange({ ...selection, searchText })}
-        />
+        <View style={styles.search}>
+          <SearchField
+            label={t('home.searchLabel')}
+            autoFocus={isSearchOpen}
+            value={selection.searchText}
+            onChangeText={(searchText) => onChange({ ...selection, searchText })}
+          />
+        </View>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({ search: { paddingBottom: 6 } });

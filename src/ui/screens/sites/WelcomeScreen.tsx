@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useInvitesQuery } from '../../../app/invites';
 import { useSiteActions } from '../../../app/sites';
 import { Button } from '../../components/Button';
+import { EmptyView } from '../../components/EmptyView';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
@@ -56,6 +57,12 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
         />
       }
     >
+      <EmptyView
+        icon="barn"
+        sideIcons={['water', 'sprout']}
+        title={t('members.welcomeTitle')}
+        message={t('members.welcomeMessage')}
+      />
       {inviteCards}
     </Screen>
   );
