@@ -1,3 +1,4 @@
+import type { Metric } from '../protocol/types';
 import type { Device } from './dashboard';
 
 /** What the server last knew about a device. */
@@ -58,10 +59,20 @@ export function isRunning(device: Device): boolean {
   return device.outputState === 'on' && isReachable(device);
 }
 
+export function hasSeriousAlert({ alertSeverity }: Device): boolean {
+  return alertSeverity === 'warning' || alertSeverity === 'critical';
+}
+
+export function findLatestReading(
+  device: Device | undefined,
+  metric: Metric,
+): Device['latestReadings'][number] | undefined {
+  return device?.latestReadings.find((reading) => reading.metric === metric);
+}
+
 export function needsAttention(device: Device): boolean {
-  const hasAlert = device.alertSeverity === 'warning' || device.alertSeverity === 'critical';
   return (
-    hasAlert ||
+    hasSeriousAlert(device) ||
     device.status !== 'online' ||
     device.lockout !== null ||
     !NORMAL_STATES.includes(getReportedState(device))

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import { string, type StringSchema } from 'yup';
 
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
-const MAX_NAME_LENGTH = 60;
+export const MAX_NAME_LENGTH = 60;
 
 export const emailSchema = string()
   .trim()

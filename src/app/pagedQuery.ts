@@ -29,3 +29,11 @@ export function usePaging(): PagingOptions {
     subscribed,
   };
 }
+
+export function listItems<Item>(data: InfiniteData<Page<Item>> | undefined): Item[] {
+  return data?.pages.flatMap((page) => page.items) ?? [];
+}
+
+export function loadNextPage(query: PagedQuery<unknown>): void {
+  if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+}

@@ -1,29 +1,19 @@
-import {
-  useInfiniteQuery,
-  useQuery,
-  type UseInfiniteQueryResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { RoutineRun } from '../protocol/routineTypes';
 import { useSite } from './currentSite';
-import { usePolling } from './queryOptions';
+import { usePaging, type Page, type PagedQuery } from './pagedQuery';
 import { getRoutinesKey } from './routines';
 import { useApi } from './session';
 
 const ACTIVE_RUN_POLL_INTERVAL_MS = 1_000;
 
-/** The loaded pages of a routine's runs as one list, newest first. */
-export function useRoutineRunsQuery(id: string): UseInfiniteQueryResult<RoutineRun[]> {
+export function useRoutineRunsQuery(id: string): PagedQuery<RoutineRun> {
   const api = useApi();
   return useInfiniteQuery({
     queryKey: [...getRoutinesKey(useSite().id), id, 'runs'],
-    queryFn: ({ pageParam: cursor, signal }) =>
+    ...usePaging(),
+    queryFn: ({ pageParam: cursor, signal }): Promise<Page<RoutineRun>> =>
       api.get('/routines/{id}/runs', { path: { id }, query: { cursor }, signal }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
-    ...usePolling(),
-    gcTime: 0,
   });
 }
 

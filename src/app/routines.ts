@@ -37,7 +37,7 @@ export function useRoutineQuery(id: string): UseQueryResult<Routine> {
   });
 }
 
-interface RoutineRequests {
+interface RoutineActions {
   createRoutine: (definition: RoutineDefinition) => Promise<Routine>;
   updateRoutine: (id: string, changes: BodyOf<'patch', '/routines/{id}'>) => Promise<Routine>;
   pauseRoutine: (id: string, days: PauseDays) => Promise<Routine>;
@@ -48,7 +48,7 @@ interface RoutineRequests {
 }
 
 /** Each request resolves once the site's routine queries show its effect. */
-export function useRoutineRequests(): RoutineRequests {
+export function useRoutineActions(): RoutineActions {
   const api = useApi();
   const queryClient = useQueryClient();
   const siteId = useSite().id;

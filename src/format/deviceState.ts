@@ -2,6 +2,7 @@ import { t } from 'i18next';
 import type { Device } from '../app/dashboard';
 import { getReportedState, type DeviceState } from '../app/deviceState';
 import type { SiteTime } from '../app/siteTime';
+import { joinDetails } from './details';
 import { formatDuration } from './time';
 
 interface StateContext {
@@ -85,16 +86,16 @@ export function formatTileDetail(
 ): string {
   const { state, formatMoment } = context;
   const isConnectionShown = ['cached', 'pending', 'offline', 'fault', 'online'].includes(state);
-  const connection = isConnectionShown ? [] : [t(`devices.status.${device.status}`)];
+  const connection = !isConnectionShown && t(`devices.status.${device.status}`);
   if (state === 'stop_unconfirmed') return t('devices.mayBeRunning');
   if (state === 'stopped' && device.emergencyStop) {
     const time = formatMoment(device.emergencyStop.at);
-    return [...connection, t('devices.stoppedAtShort', { time })].join(' · ');
+    return joinDetails(connection, t('devices.stoppedAtShort', { time }));
   }
   const isOnUnstated = ['no_answer', 'offline', 'fault', 'locked_out'].includes(state);
   const output =
-    isOnUnstated && device.outputState === 'on'
-      ? [t(device.status === 'offline' ? 'devices.mayBeOn' : 'devices.stillOn')]
-      : [];
-  return [...output, ...connection, ...readings].join(' · ');
+    isOnUnstated &&
+    device.outputState === 'on' &&
+    t(device.status === 'offline' ? 'devices.mayBeOn' : 'devices.stillOn');
+  return joinDetails(output, connection, ...readings);
 }

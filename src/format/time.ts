@@ -4,7 +4,8 @@ import { getServerNow } from '../protocol/serverClock';
 /** An ISO 8601 string or epoch milliseconds. */
 export type Instant = string | number;
 
-const DAY_MS = 86_400_000;
+export const MINUTE_MS = 60_000;
+export const DAY_MS = 86_400_000;
 const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
 
 /** Creating a formatter costs milliseconds on Hermes, so each time zone's is kept. */

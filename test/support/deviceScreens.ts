@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { createFakeApi } from './api/createFakeApi';
 import { renderScreen } from './render';
@@ -20,11 +20,6 @@ export async function pressControl(name, role = 'button') {
   const control = await screen.findByRole(role, { name });
   await waitFor(() => expect(control).toBeEnabled());
   await userEvent.press(control);
-}
-
-export async function fillField(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-  await act(async () => undefined);
 }
 
 export async function pullToRefresh() {

@@ -1,8 +1,9 @@
 import { t } from 'i18next';
 import type { Action, ActionOf } from '../../protocol/routineTypes';
+import { joinDetails } from '../details';
 import { formatDuration } from '../time';
 import { getDeviceName, type RoutineContext } from './context';
-import { joinDetails, type RowText } from './text';
+import { type RowText } from './text';
 
 /** "North Pump on for 20 min" */
 export function describeCommand(

@@ -1,8 +1,9 @@
 import { t } from 'i18next';
 import type { Condition, ConditionCheck } from '../../protocol/routineTypes';
+import { joinDetails } from '../details';
 import { getDeviceName, type RoutineContext } from './context';
 import { describeCurrentReading, describeSensorTest } from './sensors';
-import { capitalize, joinDetails, type RowText } from './text';
+import { capitalize, type RowText } from './text';
 import { describeForecastLimit, describeForecastValue, describeRainAmount } from './weather';
 
 /** A clause of a routine's sentence. A run passes the `recordedName` that its device had then. */

@@ -1,9 +1,10 @@
 import { t } from 'i18next';
 import type { ActionOutcome } from '../../protocol/routineTypes';
 import type { Schemas } from '../../protocol/types';
+import { joinDetails } from '../details';
 import { describeCommand } from './actions';
 import type { RoutineContext } from './context';
-import { joinDetails, type RowText } from './text';
+import { type RowText } from './text';
 
 type Outcome = Pick<ActionOutcome, 'status' | 'reason'>;
 

@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import { findLatestReading } from '../../app/deviceState';
 import type { TriggerOf } from '../../protocol/routineTypes';
 import type { RoutineContext } from './context';
 
@@ -29,9 +30,7 @@ export function describeCurrentReading(
   context: RoutineContext,
   { deviceId, metric }: Pick<SensorTest, 'deviceId' | 'metric'>,
 ): string {
-  const reading = context.devicesById
-    .get(deviceId)
-    ?.latestReadings.find((candidate) => candidate.metric === metric);
+  const reading = findLatestReading(context.devicesById.get(deviceId), metric);
   if (!reading) return t('routines.sensor.noReading');
   const value = context.metrics.formatReading(metric, reading.value);
   return reading.isStale || context.isOffline

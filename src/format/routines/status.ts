@@ -1,14 +1,12 @@
 import { t } from 'i18next';
 import type { Routine } from '../../protocol/routineTypes';
 import type { Schemas } from '../../protocol/types';
-import { formatDuration } from '../time';
+import { joinDetails } from '../details';
+import { DAY_MS, formatDuration, MINUTE_MS } from '../time';
 import { getDeviceName, type RoutineContext } from './context';
 import { describeCurrentReading } from './sensors';
-import { formatDayAndTime, joinDetails } from './text';
+import { formatDayAndTime } from './text';
 import { isClockTrigger } from './triggers';
-
-const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
 
 export interface RoutineStatus {
   type: 'broken' | 'paused' | 'unable' | 'waiting';

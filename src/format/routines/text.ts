@@ -12,10 +12,6 @@ export function capitalize(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-export function joinDetails(...details: (string | false | null | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
-
 /** "today at 06:46" or "3 Sep at 06:46", for the middle of a sentence. */
 export function formatDayAndTime({ time }: RoutineContext, at: Instant): string {
   const day = time.formatDay(at);

@@ -1,9 +1,10 @@
 import { t } from 'i18next';
 import type { Trigger, TriggerOf } from '../../protocol/routineTypes';
+import { joinDetails } from '../details';
 import { formatDuration, formatWeekday } from '../time';
 import { getDeviceName, type RoutineContext } from './context';
 import { describeCurrentReading, describeSensorTest } from './sensors';
-import { capitalize, joinDetails, type RowText } from './text';
+import { capitalize, type RowText } from './text';
 import { describeRainAmount, formatRainLimit, summarizeForecastTemperature } from './weather';
 
 export const ALL_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];

@@ -165,8 +165,6 @@ export const devices = {
     maxRun: 'Longest run',
     readOnly: 'Only the Owner or an Operator can change these settings.',
   },
-  secondsUnit: 's',
-  minutesUnit: 'min',
   nameRequired: 'Enter a name',
   add: {
     title: 'Add device',

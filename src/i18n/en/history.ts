@@ -49,8 +49,6 @@ export const history = {
     noTypesTitle: 'Choose what to show',
     noTypesMessage: 'Pick readings, commands or alerts above.',
   },
-  loadMore: 'Show older',
-  loadMoreFailed: "Couldn't load more. Tap to try again.",
   actions: {
     on: 'Switch on',
     off: 'Switch off',

@@ -61,8 +61,6 @@ export const fields = {
   offlineDevice: '{{zone}} · Offline',
   noDevices: 'This site has no device for this yet.',
   deviceRequired: 'Choose a device',
-  minuteUnit: 'min',
-  hourUnit: 'h',
   days: 'Days',
   weekdayRequired: 'Choose at least one day',
   time: 'Time',

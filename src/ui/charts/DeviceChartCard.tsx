@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useChartQuery, useRunTimeQuery, type ChartRange } from '../../app/charts';
 import type { Device } from '../../app/dashboard';
+import { findLatestReading } from '../../app/deviceState';
 import { useMetrics } from '../../app/metrics';
 import { useSiteTime } from '../../app/siteTime';
 import { addDays } from '../../format/time';
@@ -91,7 +92,7 @@ function CurrentValue({ device, metric, isCached }: CurrentValueProps): ReactNod
   const { formatMoment, getLocalDate } = useSiteTime();
   const today = getLocalDate(getServerNow());
   const runTime = useRunTimeQuery(device.id, { from: today, to: today }, device.hasOutput).data;
-  const reading = device.latestReadings.find((latest) => latest.metric === metric);
+  const reading = findLatestReading(device, metric);
   const isCurrent = reading !== undefined && !reading.isStale && !isCached;
   const label = getLabel(metric);
   return (

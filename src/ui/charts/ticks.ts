@@ -1,9 +1,7 @@
 import { t } from 'i18next';
 import type { ChartRange } from '../../app/charts';
-import { formatTime, formatWeekday, getLocalDate } from '../../format/time';
+import { DAY_MS, formatTime, formatWeekday, getLocalDate, MINUTE_MS } from '../../format/time';
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 const MAX_VALUE_STEP_COUNT = 4;
 
 const TIME_STEPS_MS: Record<ChartRange, number> = {

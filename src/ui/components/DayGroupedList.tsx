@@ -1,15 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
-import type { PagedQuery } from '../../app/pagedQuery';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { listItems, loadNextPage, type PagedQuery } from '../../app/pagedQuery';
 import { useSiteTime } from '../../app/siteTime';
 import { useRefreshControl } from '../hooks/useRefreshControl';
-import { useTheme } from '../theme/theme';
 import { spacing } from '../theme/tokens';
+import { NextPageStatus } from './NextPageStatus';
 import { QueryView } from './QueryView';
 import { SectionLabel } from './SectionLabel';
-import { TextButton } from './TextButton';
 
 export interface DayRow<Item> {
   item: Item;
@@ -32,7 +30,7 @@ export function DayGroupedList<Item extends { id: string; at: string }>(
   const { formatDay, getLocalDate } = useSiteTime();
   const refreshControl = useRefreshControl(query.refetch);
   const rows = useMemo(() => {
-    const items = query.data?.pages.flatMap((page) => page.items) ?? [];
+    const items = listItems(query.data);
     const dates = items.map(({ at }) => getLocalDate(at));
     return items.map((item, index) => ({
       item,
@@ -65,9 +63,7 @@ export function DayGroupedList<Item extends { id: string; at: string }>(
       )}
       // Anchoring would keep a new first row out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={() =>
-        query.hasNextPage && !query.isFetchingNextPage && void query.fetchNextPage()
-      }
+      onEndReached={() => loadNextPage(query)}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={header && styles.header}
       ListFooterComponent={<NextPageStatus query={query} />}
@@ -77,31 +73,9 @@ export function DayGroupedList<Item extends { id: string; at: string }>(
   );
 }
 
-function NextPageStatus({ query }: { query: PagedQuery<unknown> }): ReactNode {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  if (query.isFetchingNextPage) {
-    return (
-      <ActivityIndicator
-        aria-label={t('common.loading')}
-        color={colors.textSecondary}
-        style={styles.spinner}
-      />
-    );
-  }
-  if (!query.hasNextPage) return null;
-  return (
-    <TextButton
-      label={t(query.isFetchNextPageError ? 'history.loadMoreFailed' : 'history.loadMore')}
-      onPress={() => void query.fetchNextPage()}
-    />
-  );
-}
-
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
   placeholder: { flexGrow: 1, gap: spacing.md, padding: spacing.md, paddingTop: spacing.xs },
   header: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
   dayLabel: { paddingTop: spacing.xs, paddingBottom: spacing.md },
-  spinner: { padding: spacing.md },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatExactNumber, parseDecimal } from '../../format/numbers';
 import { useTheme } from '../theme/theme';
 import { MIN_TOUCH_SIZE, spacing } from '../theme/tokens';
-import { ErrorText } from './ErrorText';
+import { FieldNote } from './FieldNote';
 import { NumberField } from './NumberField';
 import { Text } from './Text';
 
@@ -57,12 +57,7 @@ export function SliderField(props: SliderFieldProps): ReactNode {
           />
         </View>
       </View>
-      <ErrorText message={error} />
-      {hint && !error ? (
-        <Text variant="caption" color="textSecondary">
-          {hint}
-        </Text>
-      ) : null}
+      <FieldNote error={error} hint={hint} />
     </View>
   );
 }

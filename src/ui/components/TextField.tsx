@@ -2,7 +2,7 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { createStyles, useTheme } from '../theme/theme';
 import { fonts, MAX_FONT_SCALE, radius, spacing } from '../theme/tokens';
-import { ErrorText } from './ErrorText';
+import { FieldNote } from './FieldNote';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -46,12 +46,7 @@ export function TextField(props: TextFieldProps): ReactNode {
         />
         {suffix ? <Text color="textSecondary">{suffix}</Text> : null}
       </View>
-      <ErrorText message={error} />
-      {hint && !error ? (
-        <Text variant="caption" color="textSecondary">
-          {hint}
-        </Text>
-      ) : null}
+      <FieldNote error={error} hint={hint} />
     </View>
   );
 }

@@ -71,7 +71,7 @@ function FailSafeForm({ device }: DeviceContext): ReactNode {
           {values.hasMaxRun && (
             <SliderField
               label={t('devices.failSafe.maxRun')}
-              suffix={t('devices.minutesUnit')}
+              suffix={t('time.minuteUnit')}
               min={5}
               max={720}
               step={5}
@@ -81,7 +81,7 @@ function FailSafeForm({ device }: DeviceContext): ReactNode {
           )}
           <SliderField
             label={t('devices.failSafe.heartbeat')}
-            suffix={t('devices.secondsUnit')}
+            suffix={t('time.secondUnit')}
             hint={t('devices.failSafe.heartbeatHint')}
             min={10}
             max={600}
@@ -100,7 +100,7 @@ function FailSafeForm({ device }: DeviceContext): ReactNode {
           )}
           <ListRow
             title={t('devices.failSafe.heartbeat')}
-            value={`${device.heartbeatSec} ${t('devices.secondsUnit')}`}
+            value={`${device.heartbeatSec} ${t('time.secondUnit')}`}
           />
         </ListCard>
       )}

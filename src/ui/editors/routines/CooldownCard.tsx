@@ -30,7 +30,7 @@ function CooldownSheet(props: CooldownProps & { onClose: () => void }): ReactNod
     },
   });
   return (
-    <PartSheet title={t('routines.editor.cooldown')} form={form} exits={{ onClose }}>
+    <PartSheet title={t('routines.editor.cooldown')} form={form} callbacks={{ onClose }}>
       <MinutesField
         label={t('routines.fields.atLeast')}
         hint={t('routines.editor.cooldownHint')}

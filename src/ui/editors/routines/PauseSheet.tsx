@@ -2,8 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRoutineContext } from '../../../app/routineContext';
-import { useRoutineRequests, type PauseDays } from '../../../app/routines';
+import { useRoutineActions, type PauseDays } from '../../../app/routines';
 import { formatDayAndTime } from '../../../format/routines/text';
+import { DAY_MS } from '../../../format/time';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import { ListCard } from '../../components/Card';
 import { ErrorText } from '../../components/ErrorText';
@@ -12,7 +13,6 @@ import { Sheet } from '../../components/Sheet';
 import { useToast } from '../../components/Toast';
 import { useNow } from '../../hooks/useNow';
 
-const DAY_MS = 86_400_000;
 const PAUSE_DAY_COUNTS: PauseDays[] = [1, 2, 7];
 
 export function PauseSheet(props: { routineId: string; onClose: () => void }): ReactNode {
@@ -21,7 +21,7 @@ export function PauseSheet(props: { routineId: string; onClose: () => void }): R
   const context = useRoutineContext();
   const { showToast } = useToast();
   const nowMs = useNow(60_000);
-  const { pauseRoutine } = useRoutineRequests();
+  const { pauseRoutine } = useRoutineActions();
   const pause = useMutation({
     mutationFn: (days: PauseDays) => pauseRoutine(routineId, days),
     onSuccess: ({ pausedUntil }) => {

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../../app/connectivity';
 import { usePermissions } from '../../../app/currentSite';
-import { useRoutineRequests } from '../../../app/routines';
+import { useRoutineActions } from '../../../app/routines';
 import type { Routine, RoutineDraft } from '../../../protocol/routineTypes';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
@@ -21,7 +21,7 @@ import { RenameSheet } from './sheets/RenameSheet';
 import { StatusNotice } from './StatusNotice';
 import { TestSheet } from './TestSheet';
 
-function EditorFooter(props: { form: Form<RoutineDraft>; onTest: () => void }): ReactNode {
+function RoutineFooter(props: { form: Form<RoutineDraft>; onTest: () => void }): ReactNode {
   const { form, onTest } = props;
   const { t } = useTranslation();
   const isOffline = useIsOffline();
@@ -60,7 +60,7 @@ export function RoutineEditor({ initialDraft, routine }: RoutineEditorProps): Re
   const navigation = useNavigation();
   const { canControl } = usePermissions();
   const { showToast } = useToast();
-  const { createRoutine, updateRoutine } = useRoutineRequests();
+  const { createRoutine, updateRoutine } = useRoutineActions();
   const [openSheet, setOpenSheet] = useState<'rename' | 'test' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const form = useForm({
@@ -97,7 +97,7 @@ export function RoutineEditor({ initialDraft, routine }: RoutineEditorProps): Re
           />
         )
       }
-      footer={canControl && <EditorFooter form={form} onTest={() => setOpenSheet('test')} />}
+      footer={canControl && <RoutineFooter form={form} onTest={() => setOpenSheet('test')} />}
     >
       {!canControl && <Notice icon="eye-outline" message={t('routines.editor.readOnly')} />}
       {routine && <StatusNotice routine={routine} />}

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../../app/connectivity';
 import { usePermissions } from '../../../app/currentSite';
-import { useRoutineRequests } from '../../../app/routines';
+import { useRoutineActions } from '../../../app/routines';
 import type { Routine } from '../../../protocol/routineTypes';
 import { ListCard } from '../../components/Card';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
@@ -24,7 +24,7 @@ export function SavedRoutineActions({ routine, onDeleted }: SavedRoutineActionsP
   const { canControl } = usePermissions();
   const isOffline = useIsOffline();
   const { showToast } = useToast();
-  const { deleteRoutine } = useRoutineRequests();
+  const { deleteRoutine } = useRoutineActions();
   const [openSheet, setOpenSheet] = useState<'pause' | 'delete' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const { id, name } = routine;

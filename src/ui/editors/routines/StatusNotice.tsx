@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../../app/connectivity';
 import { usePermissions } from '../../../app/currentSite';
 import { useRoutineContext } from '../../../app/routineContext';
-import { useRoutineRequests } from '../../../app/routines';
+import { useRoutineActions } from '../../../app/routines';
 import { getRoutineStatus } from '../../../format/routines/status';
 import type { Routine } from '../../../protocol/routineTypes';
 import { Notice } from '../../components/Notice';
@@ -16,7 +16,7 @@ export function StatusNotice({ routine }: { routine: Routine }): ReactNode {
   const { canControl } = usePermissions();
   const isOffline = useIsOffline();
   const { showError } = useToast();
-  const { resumeRoutine } = useRoutineRequests();
+  const { resumeRoutine } = useRoutineActions();
   const resume = useMutation({ mutationFn: resumeRoutine, onError: (error) => showError(error) });
   const status = getRoutineStatus(useRoutineContext(), routine);
 

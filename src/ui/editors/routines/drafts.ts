@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import { array, mixed, object } from 'yup';
+import { MAX_NAME_LENGTH } from '../../../app/fieldSchemas';
 import type { Routine, RoutineDraft } from '../../../protocol/routineTypes';
-import { MAX_NAME_LENGTH } from './limits';
 
 const DEFAULT_COOLDOWN_MIN = 10;
 

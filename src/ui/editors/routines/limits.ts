@@ -1,7 +1,6 @@
 export const MAX_CONDITION_COUNT = 10;
 export const MAX_ACTION_COUNT = 20;
 export const MAX_STEP_COUNT = 24;
-export const MAX_NAME_LENGTH = 60;
 export const MAX_COOLDOWN_MIN = 7 * 24 * 60;
 export const MAX_FORECAST_WINDOW_HOURS = 48;
 export const MAX_FORECAST_TEMP_C = 70;

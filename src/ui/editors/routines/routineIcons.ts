@@ -36,7 +36,7 @@ export function getPartIcon(context: RoutineContext, part: Part): IconName {
   }
 }
 
-/** A clock says little about a routine, so a timed routine is drawn as its first action. */
+/** All time triggers share one icon, so such a routine takes the icon of its first action. */
 export function getRoutineIcon(context: RoutineContext, { trigger, actions }: Routine): IconName {
   return getPartIcon(context, trigger.type === 'time' ? (actions[0] ?? trigger) : trigger);
 }

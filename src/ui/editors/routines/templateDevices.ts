@@ -3,7 +3,7 @@ import type { Action } from '../../../protocol/routineTypes';
 import { MAX_STEP_COUNT } from './limits';
 
 /** Leaves out life support, which the end of a timed run would switch off. */
-export function listTimeableOutputs(
+export function listTimedRunCandidates(
   devices: ZonedDevice[],
   kind: ZonedDevice['kind'],
 ): ZonedDevice[] {
@@ -50,8 +50,8 @@ export function createWatering(
   zoneId: string | undefined,
   durationMin: number,
 ): Action[] {
-  const pumps = listTimeableOutputs(devices, 'pump');
-  const allValves = listTimeableOutputs(devices, 'valve');
+  const pumps = listTimedRunCandidates(devices, 'pump');
+  const allValves = listTimedRunCandidates(devices, 'valve');
   const valves = filterByZone(allValves, zoneId).slice(0, MAX_STEP_COUNT);
   const isSharedPumpUsable = pumps.length === 1 && (valves.length > 0 || allValves.length === 0);
   const pump =

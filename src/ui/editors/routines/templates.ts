@@ -10,7 +10,7 @@ import {
   createTimedRun,
   createWatering,
   filterByZone,
-  listTimeableOutputs,
+  listTimedRunCandidates,
   pickDevice,
   pickSensor,
 } from './templateDevices';
@@ -34,7 +34,7 @@ function listSensors(devices: ZonedDevice[], metric: Metric): ZonedDevice[] {
 }
 
 function listWateringDevices(devices: ZonedDevice[]): ZonedDevice[] {
-  return [...listTimeableOutputs(devices, 'valve'), ...listTimeableOutputs(devices, 'pump')];
+  return [...listTimedRunCandidates(devices, 'valve'), ...listTimedRunCandidates(devices, 'pump')];
 }
 
 function createRainSkip({ units, hasForecasts }: TemplateInput): Condition[] {
@@ -70,7 +70,7 @@ function buildDawnIrrigation(input: TemplateInput): TemplateFields {
 }
 
 function buildFeedDaily({ devices }: TemplateInput): TemplateFields {
-  const feeder = pickDevice(listTimeableOutputs(devices, 'feeder'));
+  const feeder = pickDevice(listTimedRunCandidates(devices, 'feeder'));
   return {
     trigger: { type: 'time', weekdays: ALL_WEEKDAYS, localTime: '07:00' },
     actions: createTimedRun(feeder, 2),
@@ -80,7 +80,7 @@ function buildFeedDaily({ devices }: TemplateInput): TemplateFields {
 
 /** Without a heater it still warns. */
 function buildFrostWatch({ devices, units, hasForecasts }: TemplateInput): TemplateFields {
-  const heater = pickDevice(listTimeableOutputs(devices, 'heater'));
+  const heater = pickDevice(listTimedRunCandidates(devices, 'heater'));
   const tempC = getFrostTempC(units);
   return {
     trigger: { type: 'forecast_temperature', forecastWindowHours: 3, operator: '<', tempC },
@@ -127,7 +127,7 @@ function buildVentilateWhenHot({ devices, units }: TemplateInput): TemplateField
 }
 
 function buildLightsAtSunset({ devices }: TemplateInput): TemplateFields {
-  const light = pickDevice(listTimeableOutputs(devices, 'light'));
+  const light = pickDevice(listTimedRunCandidates(devices, 'light'));
   return {
     trigger: { type: 'sun', weekdays: ALL_WEEKDAYS, event: 'sunset', offsetMin: 0 },
     actions: createTimedRun(light, 240),

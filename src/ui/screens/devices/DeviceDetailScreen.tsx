@@ -4,6 +4,7 @@ import { usePendingDeviceIds } from '../../../app/commands';
 import { usePermissions } from '../../../app/currentSite';
 import { getDeviceState } from '../../../app/deviceState';
 import { useThresholdsQuery } from '../../../app/thresholds';
+import { joinDetails } from '../../../format/details';
 import { formatElapsed } from '../../../format/time';
 import { DeviceChartCard } from '../../charts/DeviceChartCard';
 import { ListCard } from '../../components/Card';
@@ -36,17 +37,17 @@ function DeviceDetail({ device, zone, query }: DeviceContext): ReactNode {
   const { data: thresholds } = useThresholdsQuery(device.id);
   const [isRemoving, setIsRemoving] = useState(false);
   const state = getDeviceState(device, { isCached, isRequestPending });
-  const subtitleParts = [
+  const subtitle = joinDetails(
     zone.name,
     !isCached && t(`devices.status.${device.status}`),
     device.lastSeenAt && t('devices.seen', { elapsed: formatElapsed(device.lastSeenAt, nowMs) }),
-  ];
+  );
   const isStopConfirmed = device.emergencyStop?.isConfirmed === true;
 
   return (
     <Screen
       title={device.name}
-      subtitle={subtitleParts.filter(Boolean).join(' · ')}
+      subtitle={subtitle}
       actions={<DeviceHeaderActions deviceId={device.id} />}
       onRefresh={query.refetch}
       footer={

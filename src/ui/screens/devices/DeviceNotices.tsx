@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePermissions } from '../../../app/currentSite';
 import type { Device } from '../../../app/dashboard';
+import { hasSeriousAlert } from '../../../app/deviceState';
 import { useSiteTime } from '../../../app/siteTime';
 import { Notice } from '../../components/Notice';
 
@@ -13,7 +14,6 @@ export function DeviceNotices({ device }: { device: Device }): ReactNode {
   const navigation = useNavigation();
   const { canControl } = usePermissions();
   const { formatMoment } = useSiteTime();
-  const hasAlert = device.alertSeverity === 'warning' || device.alertSeverity === 'critical';
   const isAlertExplained = emergencyStop || lockout || fault !== null || status === 'offline';
   const viewAlerts = {
     label: t('devices.notices.viewAlerts'),
@@ -66,7 +66,7 @@ export function DeviceNotices({ device }: { device: Device }): ReactNode {
       {status === 'pending' && (
         <Notice icon="progress-clock" message={t('devices.notices.pending')} />
       )}
-      {hasAlert && !isAlertExplained && (
+      {hasSeriousAlert(device) && !isAlertExplained && (
         <Notice
           tone={device.alertSeverity === 'critical' ? 'critical' : 'warning'}
           message={t('devices.notices.unresolvedAlert')}

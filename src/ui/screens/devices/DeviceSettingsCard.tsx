@@ -5,6 +5,7 @@ import type { Device } from '../../../app/dashboard';
 import { useMetrics } from '../../../app/metrics';
 import { useSiteTime } from '../../../app/siteTime';
 import type { Threshold } from '../../../app/thresholds';
+import { joinDetails } from '../../../format/details';
 import type { MetricFormatter } from '../../../format/metrics';
 import { formatThreshold } from '../../../format/thresholds';
 import { ListCard } from '../../components/Card';
@@ -23,11 +24,11 @@ function summarizeFailSafe(device: Device): string {
   const setting = device.hasOutput
     ? t(`devices.failSafe.summary.${device.failSafe}`)
     : t('devices.failSafe.summary.sensor', { seconds: device.heartbeatSec });
-  return [
+  return joinDetails(
     setting,
-    ...(device.isLifeSupport ? [t('devices.failSafe.lifeSupport')] : []),
-    ...(device.isConfigConfirmed ? [] : [t('devices.failSafe.waitingTitle')]),
-  ].join(' · ');
+    device.isLifeSupport && t('devices.failSafe.lifeSupport'),
+    !device.isConfigConfirmed && t('devices.failSafe.waitingTitle'),
+  );
 }
 
 interface DeviceSettingsCardProps {

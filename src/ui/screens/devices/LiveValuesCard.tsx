@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Device } from '../../../app/dashboard';
+import { findLatestReading } from '../../../app/deviceState';
 import { useMetrics } from '../../../app/metrics';
 import { useSiteTime } from '../../../app/siteTime';
 import type { Metric } from '../../../protocol/types';
@@ -25,7 +26,7 @@ function LiveValue({
   const { t } = useTranslation();
   const metrics = useMetrics();
   const { formatMoment } = useSiteTime();
-  const reading = device.latestReadings.find((candidate) => candidate.metric === metric);
+  const reading = findLatestReading(device, metric);
   const isLive = reading?.isStale === false && !isCached;
   return (
     <View accessible style={styles.value}>

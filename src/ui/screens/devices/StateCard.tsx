@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Device } from '../../../app/dashboard';
 import { getRemainingMin, type DeviceState } from '../../../app/deviceState';
 import { useSiteTime } from '../../../app/siteTime';
 import { formatDeviceState, formatStateDetail } from '../../../format/deviceState';
 import { getDeviceIcon } from '../../components/deviceIcons';
 import { Icon } from '../../components/Icon';
+import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import type { ControlDevice } from '../../hooks/useDeviceControl';
 import { useNow } from '../../hooks/useNow';
-import { createStyles } from '../../theme/theme';
 import { EDGE_HEIGHT, radius, spacing } from '../../theme/tokens';
 import { OutputSwitch, useHasSwitch } from './OutputSwitch';
 import { useStateAppearance } from './stateAppearance';
@@ -27,13 +27,13 @@ function getRunProgress({ run }: Device, nowMs: number): number {
 }
 
 export function StateCard({ device, state, onControl }: StateCardProps): ReactNode {
-  const styles = useStyles();
   const { formatMoment } = useSiteTime();
   const nowMs = useNow(1_000);
   const hasSwitch = useHasSwitch(device);
   const appearance = useStateAppearance(device, state);
   const { problem } = appearance;
   const context = { state, remainingMin: getRemainingMin(device, nowMs), formatMoment };
+  const stateText = formatDeviceState(device, context);
   const detail = formatStateDetail(device, context);
 
   return (
@@ -49,7 +49,7 @@ export function StateCard({ device, state, onControl }: StateCardProps): ReactNo
             variant={appearance.surface === 'unknown' ? 'headline' : 'value'}
             color={problem?.color ?? appearance.textColor}
           >
-            {formatDeviceState(device, context)}
+            {stateText}
           </Text>
           {detail ? (
             <Text variant="caption" color={appearance.secondaryColor}>
@@ -67,20 +67,18 @@ export function StateCard({ device, state, onControl }: StateCardProps): ReactNo
         )}
       </View>
       {state === 'timed_run' && (
-        <View style={styles.bar}>
-          <View style={styles.track} />
-          <View style={[styles.progress, { width: `${getRunProgress(device, nowMs) * 100}%` }]} />
-        </View>
+        <ProgressBar
+          label={stateText}
+          fraction={getRunProgress(device, nowMs)}
+          color="textOnOutput"
+        />
       )}
     </View>
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   card: { gap: 10, padding: spacing.md, marginBottom: EDGE_HEIGHT, borderRadius: radius.tile },
   row: { flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: 48 },
   texts: { flex: 1 },
-  bar: { height: 6, marginBottom: 2, borderRadius: radius.pill, overflow: 'hidden' },
-  track: { position: 'absolute', inset: 0, opacity: 0.2, backgroundColor: colors.textOnOutput },
-  progress: { flex: 1, borderRadius: radius.pill, backgroundColor: colors.textOnOutput },
-}));
+});

@@ -42,7 +42,7 @@ export function TimedRunSheet({ device, onStart, onClose }: TimedRunSheetProps):
     >
       <SliderField
         label={t('devices.timedRun.duration')}
-        suffix={t('devices.minutesUnit')}
+        suffix={t('time.minuteUnit')}
         hint={t('devices.timedRun.hint')}
         isWholeNumber
         {...SLIDER_RANGE}

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { DateRange } from '../../../app/charts';
 import { useIsOffline } from '../../../app/connectivity';
 import { useSite } from '../../../app/currentSite';
@@ -14,10 +13,9 @@ import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import { ErrorText } from '../../components/ErrorText';
 import { ChoiceRow } from '../../components/ListRow';
+import { ProgressBar } from '../../components/ProgressBar';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import { createStyles } from '../../theme/theme';
-import { radius, spacing } from '../../theme/tokens';
 import { formatDates } from './datePresets';
 import { entryTypeIcons } from './describeLogEntry';
 
@@ -94,30 +92,14 @@ export function ExportSheet({
 
 function ExportProgressBar({ rowCount, fraction }: ExportProgress): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const percent = Math.round(fraction * 100);
   const label =
     rowCount > 0
       ? t('history.export.progress', { count: rowCount })
       : t('history.export.preparing');
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuenow={percent}
-      style={styles.progress}
-    >
+    <>
       <Text variant="caption">{label}</Text>
-      <View style={styles.track}>
-        <View style={[styles.fill, { width: `${percent}%` }]} />
-      </View>
-    </View>
+      <ProgressBar label={label} fraction={fraction} color="accent" />
+    </>
   );
 }
-
-const useStyles = createStyles((colors) => ({
-  progress: { gap: spacing.xs, marginBottom: spacing.xs },
-  track: { borderRadius: radius.pill, overflow: 'hidden', backgroundColor: colors.border },
-  fill: { height: spacing.sm, backgroundColor: colors.accent },
-}));

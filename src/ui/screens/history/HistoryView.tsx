@@ -17,7 +17,7 @@ import { ExportSheet } from './ExportSheet';
 import { HistoryLog } from './HistoryLog';
 
 const DATE_REFRESH_INTERVAL_MS = 60_000;
-/** A reading every minute would bury these, so readings start hidden unless the device is a sensor. */
+/** Readings far outnumber these entries, so they start hidden unless the device is a sensor. */
 const EVENT_TYPES: EntryType[] = ['command', 'alert'];
 
 interface HistoryViewProps {

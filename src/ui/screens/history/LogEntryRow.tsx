@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { LogEntry } from '../../../app/history';
 import { useMetrics } from '../../../app/metrics';
 import { useSiteTime } from '../../../app/siteTime';
+import { joinDetails } from '../../../format/details';
 import { Divider } from '../../components/Card';
 import type { DayRow } from '../../components/DayGroupedList';
 import { Icon } from '../../components/Icon';
@@ -39,7 +40,7 @@ export function LogEntryRow(props: LogEntryRowProps): ReactNode {
             </Text>
           </View>
           <Text variant="caption" color="textSecondary">
-            {details.join(' · ')}
+            {joinDetails(...details)}
           </Text>
           {problem && (
             <Text variant="captionStrong" color="warning">

@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 import type { EntryType, LogEntry } from '../../../app/history';
+import { joinDetails } from '../../../format/details';
 import type { MetricFormatter } from '../../../format/metrics';
 import { formatDuration } from '../../../format/time';
 import type { Schemas } from '../../../protocol/types';
@@ -40,9 +41,9 @@ export function describeLogEntry(entry: LogEntry, metrics: MetricFormatter): Log
       return {
         icon: readings[0] ? getMetricIcon(readings[0].metric) : entryTypeIcons.reading,
         iconColor: 'info',
-        title: readings
-          .map(({ metric, value }) => metrics.formatReading(metric, value))
-          .join(' · '),
+        title: joinDetails(
+          ...readings.map(({ metric, value }) => metrics.formatReading(metric, value)),
+        ),
         details: readings.map(({ metric }) => metrics.getLabel(metric)),
       };
     }

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIsOffline } from '../../../app/connectivity';
 import { usePermissions } from '../../../app/currentSite';
 import { useRoutineContext } from '../../../app/routineContext';
-import { useRoutineRequests } from '../../../app/routines';
+import { useRoutineActions } from '../../../app/routines';
 import { describeRoutine } from '../../../format/routines/sentence';
 import { attachUnits } from '../../../format/routines/text';
 import type { Routine } from '../../../protocol/routineTypes';
@@ -23,7 +23,7 @@ import { SequenceProgress } from './SequenceProgress';
 function RoutineSwitch({ routine }: { routine: Routine }): ReactNode {
   const isOffline = useIsOffline();
   const { showError } = useToast();
-  const { updateRoutine } = useRoutineRequests();
+  const { updateRoutine } = useRoutineActions();
   const toggle = useMutation({
     mutationFn: (enabled: boolean) => updateRoutine(routine.id, { enabled }),
     onError: (error) => showError(error),

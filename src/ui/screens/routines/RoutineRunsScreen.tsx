@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDashboardQuery } from '../../../app/dashboard';
+import { listItems } from '../../../app/pagedQuery';
 import { RoutineContextProvider } from '../../../app/routineContext';
 import { useRoutineRunsQuery } from '../../../app/routineRuns';
 import { useRoutineQuery } from '../../../app/routines';
 import { useSiteTime } from '../../../app/siteTime';
-import { joinDetails } from '../../../format/routines/text';
+import { joinDetails } from '../../../format/details';
 import { EmptyView } from '../../components/EmptyView';
 import { IconButton } from '../../components/IconButton';
 import { QueryView } from '../../components/QueryView';
@@ -23,7 +24,7 @@ export function RoutineRunsScreen({ route, navigation }: ScreenProps<'RoutineRun
   const routineQuery = combineQueries(useRoutineQuery(routineId), dashboardQuery);
   const runsQuery = useRoutineRunsQuery(routineId);
   const routine = routineQuery.data;
-  const hasRuns = routine && runsQuery.data && runsQuery.data.length > 0;
+  const hasRuns = routine && listItems(runsQuery.data).length > 0;
 
   return (
     <Screen

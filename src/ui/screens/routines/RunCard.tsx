@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsOffline } from '../../../app/connectivity';
 import { useRoutineContext } from '../../../app/routineContext';
+import { joinDetails } from '../../../format/details';
 import { summarizeConditionCheck } from '../../../format/routines/conditions';
 import {
   describeRunReason,
   getResultLabel,
   summarizeRunSource,
 } from '../../../format/routines/runs';
-import { capitalize, formatDayAndTime, joinDetails } from '../../../format/routines/text';
+import { capitalize, formatDayAndTime } from '../../../format/routines/text';
 import type { RoutineRun } from '../../../protocol/routineTypes';
 import { Button } from '../../components/Button';
 import { Card, Divider } from '../../components/Card';

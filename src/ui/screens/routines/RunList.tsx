@@ -1,15 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { usePermissions } from '../../../app/currentSite';
-import { useRoutineRequests } from '../../../app/routines';
-import { getErrorMessage } from '../../../i18n/errorMessages';
+import { listItems, loadNextPage, type PagedQuery } from '../../../app/pagedQuery';
+import { useRoutineActions } from '../../../app/routines';
 import type { Routine, RoutineRun } from '../../../protocol/routineTypes';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { Notice } from '../../components/Notice';
-import { Skeleton } from '../../components/Skeleton';
+import { NextPageStatus } from '../../components/NextPageStatus';
 import { ActionList } from '../../editors/routines/ActionList';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { spacing } from '../../theme/tokens';
@@ -17,27 +15,23 @@ import { RunCard } from './RunCard';
 
 interface RunListProps {
   routine: Routine;
-  runsQuery: UseInfiniteQueryResult<RoutineRun[]>;
+  runsQuery: PagedQuery<RoutineRun>;
 }
 
 export function RunList({ routine, runsQuery }: RunListProps): ReactNode {
   const { t } = useTranslation();
   const { canControl } = usePermissions();
-  const { runRoutine } = useRoutineRequests();
+  const { runRoutine } = useRoutineActions();
   const refreshControl = useRefreshControl(runsQuery.refetch);
   // The newest run is expanded, and the others collapsed, until the user chooses otherwise.
   const [expansionById, setExpansionById] = useState<Record<string, boolean>>({});
   const [isConfirmingRun, setIsConfirmingRun] = useState(false);
   const canRun = canControl && routine.actions.length > 0;
 
-  function loadOlderRuns(): void {
-    if (runsQuery.hasNextPage && !runsQuery.isFetchingNextPage) void runsQuery.fetchNextPage();
-  }
-
   return (
     <>
       <FlashList
-        data={runsQuery.data}
+        data={listItems(runsQuery.data)}
         keyExtractor={({ id }) => id}
         // A new run must come into view at the top.
         maintainVisibleContentPosition={{ disabled: true }}
@@ -52,19 +46,10 @@ export function RunList({ routine, runsQuery }: RunListProps): ReactNode {
             />
           );
         }}
-        onEndReached={loadOlderRuns}
+        onEndReached={() => loadNextPage(runsQuery)}
         refreshControl={refreshControl}
         contentContainerStyle={styles.list}
-        ListFooterComponent={
-          runsQuery.isFetchNextPageError ? (
-            <Notice
-              message={getErrorMessage(runsQuery.error)}
-              action={{ label: t('common.tryAgain'), onPress: loadOlderRuns }}
-            />
-          ) : runsQuery.hasNextPage ? (
-            <Skeleton cardCount={1} cardHeight={64} />
-          ) : null
-        }
+        ListFooterComponent={<NextPageStatus query={runsQuery} />}
       />
       {isConfirmingRun && (
         <ConfirmSheet

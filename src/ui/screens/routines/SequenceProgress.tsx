@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useIsOffline } from '../../../app/connectivity';
 import { describeSequencePhase, getSequenceFraction } from '../../../format/routines/status';
 import type { Schemas } from '../../../protocol/types';
+import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { useNow } from '../../hooks/useNow';
-import { createStyles } from '../../theme/theme';
-import { radius, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 import { StopRunButton } from './StopRunButton';
 
 interface SequenceProgressProps {
@@ -17,10 +17,8 @@ interface SequenceProgressProps {
 
 export function SequenceProgress({ routineName, progress }: SequenceProgressProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const nowMs = useNow(5_000);
   const isOffline = useIsOffline();
-  const percent = Math.round(getSequenceFraction(progress, nowMs) * 100);
   const stepLabel = t('routines.progress.step', {
     number: Math.max(0, progress.stepIndex) + 1,
     total: progress.stepCount,
@@ -41,29 +39,18 @@ export function SequenceProgress({ routineName, progress }: SequenceProgressProp
           {stepLabel}
         </Text>
       </View>
-      <View
-        accessible
-        role="progressbar"
-        aria-label={stepLabel}
-        aria-valuenow={percent}
-        style={styles.track}
-      >
-        {!isOffline && <View style={[styles.fill, { width: `${percent}%` }]} />}
-      </View>
+      <ProgressBar
+        label={stepLabel}
+        fraction={isOffline ? 0 : getSequenceFraction(progress, nowMs)}
+        color="accent"
+      />
       <StopRunButton runId={progress.runId} routineName={routineName} />
     </View>
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   container: { gap: spacing.sm, paddingBottom: spacing.md },
   labels: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   phase: { flex: 1 },
-  track: {
-    height: 6,
-    marginBottom: spacing.xs,
-    borderRadius: radius.pill,
-    backgroundColor: colors.tileEdge,
-  },
-  fill: { height: 6, borderRadius: radius.pill, backgroundColor: colors.outputOn },
-}));
+});

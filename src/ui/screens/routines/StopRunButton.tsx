@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../../app/connectivity';
 import { usePermissions } from '../../../app/currentSite';
-import { useRoutineRequests } from '../../../app/routines';
+import { useRoutineActions } from '../../../app/routines';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import type { RoutineRun } from '../../../protocol/routineTypes';
 import { ErrorText } from '../../components/ErrorText';
@@ -19,7 +19,7 @@ export function StopRunButton(props: { runId: string; routineName?: string }): R
   const { t } = useTranslation();
   const { canControl } = usePermissions();
   const isOffline = useIsOffline();
-  const stop = useMutation({ mutationFn: useRoutineRequests().stopRun });
+  const stop = useMutation({ mutationFn: useRoutineActions().stopRun });
   if (!canControl) return null;
   return (
     <>

@@ -5,6 +5,7 @@ import { useIsOffline } from '../../../app/connectivity';
 import { usePermissions } from '../../../app/currentSite';
 import { useMetrics } from '../../../app/metrics';
 import { useThresholdsQuery, type Threshold } from '../../../app/thresholds';
+import { joinDetails } from '../../../format/details';
 import { formatDeviceNames } from '../../../format/deviceNames';
 import { formatThreshold } from '../../../format/thresholds';
 import { Button } from '../../components/Button';
@@ -25,17 +26,17 @@ function ThresholdRow(props: { threshold: Threshold; onPress?: () => void }): Re
     threshold.failSafeTargets.map(({ deviceId, deviceName }) => [deviceId, { name: deviceName }]),
   );
   const names = formatDeviceNames([...targetsById.values()]);
-  const subtitleParts = [
+  const subtitle = joinDetails(
     metrics.getLabel(threshold.metric),
     names && t('thresholds.switchesOff', { names }),
-  ];
+  );
   return (
     <ListRow
       icon={severityIcons[threshold.severity]}
       iconColor={threshold.severity}
       hasIconTile
       title={formatThreshold(threshold, metrics)}
-      subtitle={subtitleParts.filter(Boolean).join(' · ')}
+      subtitle={subtitle}
       value={threshold.breachedLimits.length > 0 ? t('thresholds.breached') : undefined}
       onPress={onPress}
     />

@@ -1,11 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createDevice } from '../../../support/api/deviceFixtures';
-import {
-  fillField,
-  pressControl,
-  renderDeviceScreen,
-  waitForBodies,
-} from '../../../support/deviceScreens';
+import { pressControl, renderDeviceScreen, waitForBodies } from '../../../support/deviceScreens';
+import { fillField } from '../../../support/interactions';
 
 const UPDATE_ROUTE = 'PATCH /devices/{id}';
 

@@ -2,15 +2,9 @@ import { act, screen, within } from '@testing-library/react-native';
 import { createFakeApi } from '../../../support/api/createFakeApi';
 import { getTimeFromNow } from '../../../support/api/deviceFixtures';
 import { drySoilTrigger, morningTrigger, pumpAction } from '../../../support/api/routineFixtures';
+import { fillField, pressButton, pressRadio } from '../../../support/interactions';
 import { renderScreen } from '../../../support/render';
-import {
-  fillField,
-  finishSheet,
-  openEditor,
-  pressButton,
-  pressRadio,
-  saveRoutine,
-} from '../../../support/routineEditor';
+import { finishSheet, openEditor, saveRoutine } from '../../../support/routineEditor';
 
 async function renameRoutine(name) {
   await pressButton('Rename');

@@ -7,7 +7,8 @@ import {
   pumpAction,
   unlessRainCondition,
 } from '../../../support/api/routineFixtures';
-import { fillField, finishSheet, openEditor, pressButton } from '../../../support/routineEditor';
+import { fillField, pressButton } from '../../../support/interactions';
+import { finishSheet, openEditor } from '../../../support/routineEditor';
 
 async function startTest() {
   await pressButton('Test now');

@@ -1,13 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createDevice, createSensor } from '../../../support/api/deviceFixtures';
-import {
-  fillField,
-  finishSheet,
-  openEditor,
-  pressButton,
-  pressRadio,
-  saveRoutine,
-} from '../../../support/routineEditor';
+import { fillField, pressButton, pressRadio } from '../../../support/interactions';
+import { finishSheet, openEditor, saveRoutine } from '../../../support/routineEditor';
 
 const valves = ['East', 'West'].map((name) => createDevice({ id: name, name, kind: 'valve' }));
 const orchard = { devices: [createDevice(), createSensor(), ...valves] };

@@ -1,13 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { unlessRainCondition } from '../../../support/api/routineFixtures';
-import {
-  fillField,
-  finishSheet,
-  openEditor,
-  pressButton,
-  pressRadio,
-  saveRoutine,
-} from '../../../support/routineEditor';
+import { fillField, pressButton, pressRadio } from '../../../support/interactions';
+import { finishSheet, openEditor, saveRoutine } from '../../../support/routineEditor';
 
 async function addCondition(typeName) {
   const api = await openEditor();

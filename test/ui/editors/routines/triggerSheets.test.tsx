@@ -2,14 +2,8 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { createAccountState } from '../../../support/api/accountRoutes';
 import { createSensor } from '../../../support/api/deviceFixtures';
 import { drySoilTrigger, morningTrigger } from '../../../support/api/routineFixtures';
-import {
-  fillField,
-  finishSheet,
-  openEditor,
-  pressButton,
-  pressRadio,
-  saveRoutine,
-} from '../../../support/routineEditor';
+import { fillField, pressButton, pressRadio } from '../../../support/interactions';
+import { finishSheet, openEditor, saveRoutine } from '../../../support/routineEditor';
 
 const imperialUser = { ...createAccountState('owner').user, units: 'imperial' };
 const heatTrigger = { ...drySoilTrigger, metric: 'temperature', operator: '>', value: 25.123456 };

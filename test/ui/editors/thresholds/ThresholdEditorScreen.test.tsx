@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeApi } from '../../../support/api/createFakeApi';
 import { createDevice, createSensor, createThreshold } from '../../../support/api/deviceFixtures';
-import { fillField, pressControl, waitForBodies } from '../../../support/deviceScreens';
+import { pressControl, waitForBodies } from '../../../support/deviceScreens';
+import { fillField } from '../../../support/interactions';
 import { renderScreen } from '../../../support/render';
 
 const CREATE_ROUTE = 'POST /devices/{id}/thresholds';

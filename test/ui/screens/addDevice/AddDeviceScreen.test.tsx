@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState, Text } from 'react-native';
 import { createFakeApi } from '../../../support/api/createFakeApi';
-import { fillField, pressControl, waitForBodies } from '../../../support/deviceScreens';
+import { pressControl, waitForBodies } from '../../../support/deviceScreens';
+import { fillField } from '../../../support/interactions';
 import { renderScreen } from '../../../support/render';
 
 function renderAddDevice({ permission = 'denied', qrText = 'AB12CD34', ...apiOptions } = {}) {

@@ -11,12 +11,8 @@ import {
   LOCKOUT,
 } from '../../../support/api/deviceFixtures';
 import { settleCommand } from '../../../support/api/deviceRoutes';
-import {
-  fillField,
-  pressControl,
-  renderDeviceScreen,
-  waitForBodies,
-} from '../../../support/deviceScreens';
+import { pressControl, renderDeviceScreen, waitForBodies } from '../../../support/deviceScreens';
+import { fillField } from '../../../support/interactions';
 
 const COMMAND_ROUTE = 'POST /devices/{id}/commands';
 

@@ -1,10 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import {
-  fillField,
-  pressControl,
-  renderDeviceScreen,
-  waitForBodies,
-} from '../../../support/deviceScreens';
+import { pressControl, renderDeviceScreen, waitForBodies } from '../../../support/deviceScreens';
+import { fillField } from '../../../support/interactions';
 
 const UPDATE_ROUTE = 'PATCH /devices/{id}';
 const link = {

@@ -7,13 +7,8 @@ import {
   createRunningFields,
   createSensor,
 } from '../../../support/api/deviceFixtures';
-import {
-  fillField,
-  findTile,
-  pressControl,
-  pullToRefresh,
-  renderHome,
-} from '../../../support/deviceScreens';
+import { findTile, pressControl, pullToRefresh, renderHome } from '../../../support/deviceScreens';
+import { fillField } from '../../../support/interactions';
 import { renderApp } from '../../../support/render';
 
 const DASHBOARD_ROUTE = 'GET /sites/{id}/dashboard';

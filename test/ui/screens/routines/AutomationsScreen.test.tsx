@@ -7,8 +7,8 @@ import {
   createSkippedRun,
   morningTrigger,
 } from '../../../support/api/routineFixtures';
+import { pressButton } from '../../../support/interactions';
 import { renderScreen } from '../../../support/render';
-import { pressButton } from '../../../support/routineEditor';
 
 const sequenceProgress = {
   runId: 'run-1',

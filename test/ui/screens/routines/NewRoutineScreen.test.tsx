@@ -5,8 +5,8 @@ import {
   pumpAction,
   unlessRainCondition,
 } from '../../../support/api/routineFixtures';
+import { pressButton } from '../../../support/interactions';
 import { renderScreen } from '../../../support/render';
-import { pressButton } from '../../../support/routineEditor';
 
 it('creates "Water when dry" in three taps from the Automations tab', async () => {
   const { api } = await renderScreen('Tabs', { screen: 'Automations' });

@@ -8,8 +8,8 @@ import {
   createSkippedRun,
   createStepOutcome,
 } from '../../../support/api/routineFixtures';
+import { pressButton } from '../../../support/interactions';
 import { renderScreen } from '../../../support/render';
-import { pressButton } from '../../../support/routineEditor';
 
 const partialRun = createRun({
   result: 'partial',

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { createFakeApi } from '../../../support/api/createFakeApi';
-import { fillField, pressControl } from '../../../support/deviceScreens';
+import { pressControl } from '../../../support/deviceScreens';
+import { fillField } from '../../../support/interactions';
 import { renderScreen } from '../../../support/render';
 
 function renderZones(options = {}) {

@@ -28,7 +28,11 @@ function toAction({ deviceId, action, durationMin }: CommandValues): CommandActi
   return action === 'on_for' ? { ...command, durationMin: readNumber(durationMin) } : command;
 }
 
-export function CommandSheet({ part, onDone, exits }: PartSheetProps<CommandAction>): ReactNode {
+export function CommandSheet({
+  part,
+  onDone,
+  callbacks,
+}: PartSheetProps<CommandAction>): ReactNode {
   const { t } = useTranslation();
   const context = useRoutineContext();
   const form = useForm<CommandValues>({
@@ -42,7 +46,7 @@ export function CommandSheet({ part, onDone, exits }: PartSheetProps<CommandActi
   });
   const riskMessage = describeCommandRisk(context, toAction(form.values));
   return (
-    <OutputPartSheet title={t('routines.types.command.title')} form={form} exits={exits}>
+    <OutputPartSheet title={t('routines.types.command.title')} form={form} callbacks={callbacks}>
       <SegmentedControl
         label={t('routines.types.command.title')}
         options={[

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRoutineContext } from '../../../../app/routineContext';
-import { joinDetails } from '../../../../format/routines/text';
+import { joinDetails } from '../../../../format/details';
 import { getDeviceIcon } from '../../../components/deviceIcons';
 import { ListRow } from '../../../components/ListRow';
 

@@ -18,7 +18,7 @@ import { PartSheet, type PartSheetProps } from './PartSheet';
 export function ForecastTemperatureSheet(
   props: PartSheetProps<ConditionOf<'forecast_temperature'>>,
 ): ReactNode {
-  const { part, onDone, exits } = props;
+  const { part, onDone, callbacks } = props;
   const { t } = useTranslation();
   const metrics = useMetrics();
   const { units } = useUser();
@@ -44,7 +44,11 @@ export function ForecastTemperatureSheet(
       }),
   });
   return (
-    <PartSheet title={t('routines.types.forecast_temperature.title')} form={form} exits={exits}>
+    <PartSheet
+      title={t('routines.types.forecast_temperature.title')}
+      form={form}
+      callbacks={callbacks}
+    >
       <ForecastNotice />
       <SegmentedControl
         label={t('routines.fields.comparison')}

@@ -18,7 +18,7 @@ export function ForecastWindowField(props: ForecastWindowFieldProps): ReactNode 
       label={t('routines.fields.forecastWindow')}
       min={1}
       max={MAX_FORECAST_WINDOW_HOURS}
-      suffix={t('routines.fields.hourUnit')}
+      suffix={t('time.hourUnit')}
     />
   );
 }

@@ -23,7 +23,7 @@ export function MinutesField({ min = 1, max = 120, hint, ...props }: MinutesFiel
       isWholeNumber
       min={min}
       max={max}
-      suffix={t('routines.fields.minuteUnit')}
+      suffix={t('time.minuteUnit')}
       hint={hint ?? (durationMin >= 60 ? formatDuration(durationMin) : undefined)}
     />
   );

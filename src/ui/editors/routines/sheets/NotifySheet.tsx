@@ -8,7 +8,7 @@ import { MAX_MESSAGE_LENGTH } from '../limits';
 import { PartSheet, type PartSheetProps } from './PartSheet';
 
 export function NotifySheet(props: PartSheetProps<ActionOf<'notify'>>): ReactNode {
-  const { part, onDone, exits } = props;
+  const { part, onDone, callbacks } = props;
   const { t } = useTranslation();
   const form = useForm({
     initialValues: { message: part?.message ?? '' },
@@ -18,7 +18,7 @@ export function NotifySheet(props: PartSheetProps<ActionOf<'notify'>>): ReactNod
     onSubmit: ({ message }) => onDone({ type: 'notify', message: message.trim() }),
   });
   return (
-    <PartSheet title={t('routines.types.notify.title')} form={form} exits={exits}>
+    <PartSheet title={t('routines.types.notify.title')} form={form} callbacks={callbacks}>
       <TextField
         label={t('routines.fields.message')}
         hint={t('routines.fields.messageHint')}

@@ -4,19 +4,19 @@ import { useRoutineContext } from '../../../../app/routineContext';
 import { ListCard } from '../../../components/Card';
 import type { Form } from '../../../hooks/useForm';
 import { DeviceRow } from './DeviceRow';
-import { PartSheet, type PartSheetExits } from './PartSheet';
+import { PartSheet, type PartSheetCallbacks } from './PartSheet';
 
 interface OutputPartSheetProps<Values> extends PropsWithChildren {
   title: string;
   form: Form<Values>;
-  exits: PartSheetExits;
+  callbacks: PartSheetCallbacks;
 }
 
 /** A part sheet whose first field is one output device. It opens on the list until one is chosen. */
 export function OutputPartSheet<Values extends { deviceId: string }>(
   props: OutputPartSheetProps<Values>,
 ): ReactNode {
-  const { title, form, exits, children } = props;
+  const { title, form, callbacks, children } = props;
   const { t } = useTranslation();
   const { devices, devicesById } = useRoutineContext();
   const { deviceId } = form.values;
@@ -25,7 +25,7 @@ export function OutputPartSheet<Values extends { deviceId: string }>(
     <PartSheet
       title={title}
       form={form}
-      exits={exits}
+      callbacks={callbacks}
       deviceChoice={
         isChoosingDevice
           ? {

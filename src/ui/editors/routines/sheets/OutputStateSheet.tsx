@@ -13,7 +13,7 @@ type OutputCondition = ConditionOf<'output_state'>;
 const DEFAULT_CONDITION: OutputCondition = { type: 'output_state', deviceId: '', state: 'off' };
 
 export function OutputStateSheet(props: PartSheetProps<OutputCondition>): ReactNode {
-  const { part, onDone, exits } = props;
+  const { part, onDone, callbacks } = props;
   const { t } = useTranslation();
   const form = useForm({
     initialValues: part ?? DEFAULT_CONDITION,
@@ -21,7 +21,11 @@ export function OutputStateSheet(props: PartSheetProps<OutputCondition>): ReactN
     onSubmit: onDone,
   });
   return (
-    <OutputPartSheet title={t('routines.types.output_state.title')} form={form} exits={exits}>
+    <OutputPartSheet
+      title={t('routines.types.output_state.title')}
+      form={form}
+      callbacks={callbacks}
+    >
       <SegmentedControl
         label={t('routines.types.output_state.title')}
         options={[

@@ -6,8 +6,8 @@ import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
 import { DevicePickerList, type DeviceChoice } from './DevicePickerList';
 
-/** The ways out of a sheet that edits one part of a routine: a trigger, condition or action. */
-export interface PartSheetExits {
+/** What closes a sheet that edits one part of a routine: a trigger, condition or action. */
+export interface PartSheetCallbacks {
   onClose: () => void;
   /** Returns to the list of types. */
   onChangeType?: () => void;
@@ -18,22 +18,22 @@ export interface PartSheetProps<Part> {
   /** Undefined for a new part. */
   part: Part | undefined;
   onDone: (part: Part) => void;
-  exits: PartSheetExits;
+  callbacks: PartSheetCallbacks;
 }
 
 interface FrameProps extends PropsWithChildren {
   title: string;
   form: { dirty: boolean; submit: () => void };
-  exits: PartSheetExits;
+  callbacks: PartSheetCallbacks;
   /** While set, the sheet shows this device list instead of its fields. */
   deviceChoice?: DeviceChoice | null;
   onDeviceChoiceEnd?: () => void;
 }
 
 export function PartSheet(props: FrameProps): ReactNode {
-  const { title, form, exits, deviceChoice, onDeviceChoiceEnd, children } = props;
+  const { title, form, callbacks, deviceChoice, onDeviceChoiceEnd, children } = props;
   const { t } = useTranslation();
-  const closeProps = { onClose: exits.onClose, isDirty: form.dirty };
+  const closeProps = { onClose: callbacks.onClose, isDirty: form.dirty };
 
   if (deviceChoice) {
     return (
@@ -55,22 +55,22 @@ export function PartSheet(props: FrameProps): ReactNode {
       footer={<Button label={t('common.done')} onPress={form.submit} />}
     >
       {children}
-      {exits.onChangeType || exits.onRemove ? (
+      {callbacks.onChangeType || callbacks.onRemove ? (
         <ListCard>
-          {exits.onChangeType && (
+          {callbacks.onChangeType && (
             <ListRow
               tone="action"
               icon="swap-horizontal"
               title={t('routines.editor.changeType')}
-              onPress={exits.onChangeType}
+              onPress={callbacks.onChangeType}
             />
           )}
-          {exits.onRemove && (
+          {callbacks.onRemove && (
             <ListRow
               tone="destructive"
               icon="trash-can-outline"
               title={t('routines.editor.removePart')}
-              onPress={exits.onRemove}
+              onPress={callbacks.onRemove}
             />
           )}
         </ListCard>

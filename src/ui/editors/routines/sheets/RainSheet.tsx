@@ -24,7 +24,7 @@ interface RainSheetProps extends PartSheetProps<ConditionOf<'rain'>> {
   isCondition?: boolean;
 }
 
-export function RainSheet({ part, onDone, exits, isCondition }: RainSheetProps): ReactNode {
+export function RainSheet({ part, onDone, callbacks, isCondition }: RainSheetProps): ReactNode {
   const { t } = useTranslation();
   const metrics = useMetrics();
   const { units } = useUser();
@@ -47,7 +47,7 @@ export function RainSheet({ part, onDone, exits, isCondition }: RainSheetProps):
       }),
   });
   return (
-    <PartSheet title={t('routines.types.rain.title')} form={form} exits={exits}>
+    <PartSheet title={t('routines.types.rain.title')} form={form} callbacks={callbacks}>
       <ForecastNotice />
       {isCondition && (
         <SegmentedControl

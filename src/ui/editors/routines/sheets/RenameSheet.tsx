@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
+import { createNameSchema, MAX_NAME_LENGTH } from '../../../../app/fieldSchemas';
 import { TextField } from '../../../components/TextField';
 import { useForm } from '../../../hooks/useForm';
-import { MAX_NAME_LENGTH } from '../limits';
 import { PartSheet } from './PartSheet';
 
 interface RenameSheetProps {
@@ -16,14 +16,14 @@ export function RenameSheet({ name, onDone, onClose }: RenameSheetProps): ReactN
   const { t } = useTranslation();
   const form = useForm({
     initialValues: { name },
-    validationSchema: object({ name: string().trim().required(t('routines.editor.nameRequired')) }),
+    validationSchema: object({ name: createNameSchema(() => t('routines.editor.nameRequired')) }),
     onSubmit: (values) => {
       onDone(values.name.trim());
       onClose();
     },
   });
   return (
-    <PartSheet title={t('routines.editor.rename')} form={form} exits={{ onClose }}>
+    <PartSheet title={t('routines.editor.rename')} form={form} callbacks={{ onClose }}>
       <TextField
         label={t('routines.editor.name')}
         autoFocus

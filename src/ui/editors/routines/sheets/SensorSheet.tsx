@@ -21,7 +21,7 @@ interface SensorSheetProps extends PartSheetProps<TriggerOf<'sensor'>> {
   isCondition?: boolean;
 }
 
-export function SensorSheet({ part, onDone, exits, isCondition }: SensorSheetProps): ReactNode {
+export function SensorSheet({ part, onDone, callbacks, isCondition }: SensorSheetProps): ReactNode {
   const { t } = useTranslation();
   const context = useRoutineContext();
   const { metrics } = context;
@@ -49,7 +49,7 @@ export function SensorSheet({ part, onDone, exits, isCondition }: SensorSheetPro
     <PartSheet
       title={t('routines.types.sensor.title')}
       form={form}
-      exits={exits}
+      callbacks={callbacks}
       deviceChoice={isChoosingDevice ? deviceChoice : null}
       onDeviceChoiceEnd={() => setIsChoosingDevice(false)}
     >

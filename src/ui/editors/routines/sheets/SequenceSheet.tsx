@@ -27,7 +27,7 @@ const validationSchema = object({
 });
 
 export function SequenceSheet(props: PartSheetProps<ActionOf<'sequence'>>): ReactNode {
-  const { part, onDone, exits } = props;
+  const { part, onDone, callbacks } = props;
   const { t } = useTranslation();
   const context = useRoutineContext();
   const [chosenRole, setChosenRole] = useState<'pump' | 'valve' | null>(null);
@@ -77,7 +77,7 @@ export function SequenceSheet(props: PartSheetProps<ActionOf<'sequence'>>): Reac
     <PartSheet
       title={t('routines.types.sequence.title')}
       form={form}
-      exits={exits}
+      callbacks={callbacks}
       deviceChoice={chosenRole && deviceChoices[chosenRole]}
       onDeviceChoiceEnd={() => setChosenRole(null)}
     >

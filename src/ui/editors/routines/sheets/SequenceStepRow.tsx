@@ -28,7 +28,7 @@ export function SequenceStepRow(props: SequenceStepRowProps): ReactNode {
             isLabelHidden
             isWholeNumber
             label={t('routines.sequence.duration', { name })}
-            suffix={t('routines.fields.minuteUnit')}
+            suffix={t('time.minuteUnit')}
             value={duration.value}
             onChangeText={duration.onChangeText}
           />

@@ -17,7 +17,7 @@ const validationSchema = object({
   distanceMin: createWholeNumberSchema(0, MAX_OFFSET_MIN),
 });
 
-export function SunSheet({ part, onDone, exits }: PartSheetProps<TriggerOf<'sun'>>): ReactNode {
+export function SunSheet({ part, onDone, callbacks }: PartSheetProps<TriggerOf<'sun'>>): ReactNode {
   const { t } = useTranslation();
   const offsetMin = part?.offsetMin ?? 0;
   const form = useForm({
@@ -37,7 +37,7 @@ export function SunSheet({ part, onDone, exits }: PartSheetProps<TriggerOf<'sun'
       }),
   });
   return (
-    <PartSheet title={t('routines.types.sun.title')} form={form} exits={exits}>
+    <PartSheet title={t('routines.types.sun.title')} form={form} callbacks={callbacks}>
       <SegmentedControl
         label={t('routines.types.sun.title')}
         options={[

@@ -17,7 +17,11 @@ const DEFAULT_TRIGGER: TriggerOf<'time'> = {
   localTime: '07:00',
 };
 
-export function TimeSheet({ part, onDone, exits }: PartSheetProps<TriggerOf<'time'>>): ReactNode {
+export function TimeSheet({
+  part,
+  onDone,
+  callbacks,
+}: PartSheetProps<TriggerOf<'time'>>): ReactNode {
   const { t } = useTranslation();
   const form = useForm({
     initialValues: part ?? DEFAULT_TRIGGER,
@@ -25,7 +29,7 @@ export function TimeSheet({ part, onDone, exits }: PartSheetProps<TriggerOf<'tim
     onSubmit: onDone,
   });
   return (
-    <PartSheet title={t('routines.types.time.title')} form={form} exits={exits}>
+    <PartSheet title={t('routines.types.time.title')} form={form} callbacks={callbacks}>
       <ListCard>
         <DateTimeRow
           mode="time"

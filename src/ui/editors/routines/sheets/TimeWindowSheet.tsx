@@ -13,7 +13,11 @@ type TimeWindow = ConditionOf<'time_window'>;
 
 const DEFAULT_WINDOW: TimeWindow = { type: 'time_window', startTime: '06:00', endTime: '20:00' };
 
-export function TimeWindowSheet({ part, onDone, exits }: PartSheetProps<TimeWindow>): ReactNode {
+export function TimeWindowSheet({
+  part,
+  onDone,
+  callbacks,
+}: PartSheetProps<TimeWindow>): ReactNode {
   const { t } = useTranslation();
   const form = useForm({
     initialValues: part ?? DEFAULT_WINDOW,
@@ -23,7 +27,7 @@ export function TimeWindowSheet({ part, onDone, exits }: PartSheetProps<TimeWind
     onSubmit: onDone,
   });
   return (
-    <PartSheet title={t('routines.types.time_window.title')} form={form} exits={exits}>
+    <PartSheet title={t('routines.types.time_window.title')} form={form} callbacks={callbacks}>
       <ListCard>
         {(['startTime', 'endTime'] as const).map((field) => (
           <DateTimeRow

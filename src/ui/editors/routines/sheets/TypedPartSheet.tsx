@@ -38,7 +38,7 @@ export function TypedPartSheet<Part extends Trigger | Condition | Action>(
       <TypeSheet
         part={part?.type === selectedType ? part : undefined}
         onDone={onDone}
-        exits={{ onClose, onRemove, onChangeType: () => setSelectedType(undefined) }}
+        callbacks={{ onClose, onRemove, onChangeType: () => setSelectedType(undefined) }}
       />
     );
   }

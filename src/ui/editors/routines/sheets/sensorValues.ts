@@ -1,4 +1,5 @@
 import { number, object, type AnySchema } from 'yup';
+import { findLatestReading } from '../../../../app/deviceState';
 import type { MetricFormatter } from '../../../../format/metrics';
 import type { ZonedDevice } from '../../../../format/routines/context';
 import type { TriggerOf } from '../../../../protocol/routineTypes';
@@ -55,7 +56,7 @@ export function selectMetric(
   device: ZonedDevice,
   metric: Metric,
 ): SensorValues {
-  const reading = device.latestReadings.find((candidate) => candidate.metric === metric);
+  const reading = findLatestReading(device, metric);
   const initialLimit = reading
     ? String(Math.round(metrics.toDisplayValue(metric, reading.value)))
     : '';

@@ -15,11 +15,11 @@ import type { SheetsByType } from './TypedPartSheet';
 
 /** A sensor condition is edited as a sensor trigger without a hold time or a crossing. */
 function SensorConditionSheet(props: PartSheetProps<ConditionOf<'sensor'>>): ReactNode {
-  const { part, onDone, exits } = props;
+  const { part, onDone, callbacks } = props;
   return (
     <SensorSheet
       isCondition
-      exits={exits}
+      callbacks={callbacks}
       part={part && { ...part, holdMin: 0 }}
       onDone={({ type, deviceId, metric, operator, value }) => {
         const comparison = operator as ConditionOf<'sensor'>['operator'];
