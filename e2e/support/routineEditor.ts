@@ -3,7 +3,7 @@ import { expectAccessible } from './accessibility';
 import { getButton, getField, getRadio, openTab } from './app';
 
 /** The name of a routine that was started from scratch and not renamed. */
-export const DEFAULT_ROUTINE_NAME = 'My routine';
+const DEFAULT_ROUTINE_NAME = 'My routine';
 
 export async function startBlankRoutine(page) {
   await openTab(page, 'Automations');

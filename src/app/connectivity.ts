@@ -27,11 +27,13 @@ export function useConnectivityMonitor(): void {
   useEffect(() => network.onChange(() => probeServer(api)), [network, api]);
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) =>
-      focusManager.setFocused(state === 'active'),
-    );
+    const subscription = AppState.addEventListener('change', (state) => {
+      focusManager.setFocused(state === 'active');
+      // Requests that were open when the app was suspended fail on resume. A newer answer overrides them.
+      if (state === 'active') probeServer(api);
+    });
     return () => subscription.remove();
-  }, []);
+  }, [api]);
 
   useEffect(() => {
     if (wasOffline.current && !isOffline) {

@@ -28,11 +28,14 @@ export function useRoutinesQuery(): UseQueryResult<Routine[]> {
 }
 
 /** Not cached between screens, so that a draft never starts from an outdated routine. */
-export function useRoutineQuery(id: string): UseQueryResult<Routine> {
+export function useRoutineQuery(id: string, { isPolled = false } = {}): UseQueryResult<Routine> {
   const api = useApi();
+  const { refetchInterval, subscribed: isVisible } = usePolling();
   return useQuery({
     queryKey: [...getRoutinesKey(useSite().id), id],
     queryFn: ({ signal }) => api.get('/routines/{id}', { path: { id }, signal }),
+    // It stays subscribed while hidden, or its data and an open draft would be discarded.
+    refetchInterval: isPolled && isVisible && refetchInterval,
     gcTime: 0,
   });
 }

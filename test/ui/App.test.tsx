@@ -1,5 +1,5 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { AppState, Text } from 'react-native';
 import { buildSite } from '../support/api/accountRoutes';
 import { createFakeApi } from '../support/api/createFakeApi';
 import { renderApp, renderComponent } from '../support/render';
@@ -27,6 +27,18 @@ test('refreshes its data when the server is reachable again', async () => {
 
   expect(await screen.findByText('Renamed Farm')).toBeOnTheScreen();
   expect(screen.queryByText("You're offline")).toBeNull();
+});
+
+test('a return to the foreground probes the server at once', async () => {
+  AppState.addEventListener.mockClear();
+  const { api } = await renderApp({ isSignedIn: false });
+  const probeCount = api.getRequests('GET /health').length;
+
+  await act(async () =>
+    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')),
+  );
+
+  expect(api.getRequests('GET /health')).toHaveLength(probeCount + 1);
 });
 
 test('shows cached values after a cold start without a network', async () => {

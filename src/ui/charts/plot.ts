@@ -9,7 +9,6 @@ export const LABEL_CHARACTER_WIDTH = 6.3;
 export interface Plot {
   left: number;
   right: number;
-  top: number;
   bottom: number;
   toX: (value: number) => number;
   toY: (value: number) => number;
@@ -29,7 +28,6 @@ export function createPlot(width: number, left: number, domain: { x: Domain; y: 
   return {
     left,
     right,
-    top: padding.top,
     bottom,
     toX: (value) => left + getFraction(value, domain.x) * (right - left),
     toY: (value) => bottom - getFraction(value, domain.y) * (bottom - padding.top),

@@ -4,8 +4,10 @@ import { useWindowDimensions, type DimensionValue } from 'react-native';
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/theme';
 import { EDGE_HEIGHT, MAX_FONT_SCALE, radius, spacing, typography } from '../theme/tokens';
-import { BUTTON_FACE_HEIGHT, BUTTON_LINE_COUNT, ButtonContent } from './ButtonContent';
+import { BUTTON_FACE_HEIGHT, ButtonContent } from './ButtonContent';
 import type { IconName } from './Icon';
+
+const MAX_LINE_COUNT = 2;
 
 const palettes = {
   primary: { face: 'outputOn', edge: 'outputOnEdge', content: 'textOnOutput' },
@@ -36,7 +38,7 @@ export function Button(props: ButtonProps): ReactNode {
   const [width, setWidth] = useState<DimensionValue>('100%');
   const palette = isDisabled ? disabledPalette : palettes[variant];
   const textHeight =
-    typography.button.lineHeight * Math.min(fontScale, MAX_FONT_SCALE) * BUTTON_LINE_COUNT;
+    typography.button.lineHeight * Math.min(fontScale, MAX_FONT_SCALE) * MAX_LINE_COUNT;
 
   return (
     <AwesomeButton
@@ -64,7 +66,13 @@ export function Button(props: ButtonProps): ReactNode {
         animationDuration: 0,
       }}
     >
-      <ButtonContent label={label} icon={icon} color={palette.content} isBusy={isBusy} />
+      <ButtonContent
+        label={label}
+        icon={icon}
+        color={palette.content}
+        isBusy={isBusy}
+        maxLineCount={MAX_LINE_COUNT}
+      />
     </AwesomeButton>
   );
 }

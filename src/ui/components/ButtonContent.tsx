@@ -7,16 +7,17 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 export const BUTTON_FACE_HEIGHT = 50;
-export const BUTTON_LINE_COUNT = 2;
 
 interface ButtonContentProps {
   label: string;
   icon: IconName | undefined;
   color: ColorName;
   isBusy: boolean;
+  maxLineCount?: number;
 }
 
-export function ButtonContent({ label, icon, color, isBusy }: ButtonContentProps): ReactNode {
+export function ButtonContent(props: ButtonContentProps): ReactNode {
+  const { label, icon, color, isBusy, maxLineCount } = props;
   const { colors } = useTheme();
   return (
     <View style={styles.content}>
@@ -26,7 +27,7 @@ export function ButtonContent({ label, icon, color, isBusy }: ButtonContentProps
         variant="button"
         color={color}
         align="center"
-        numberOfLines={BUTTON_LINE_COUNT}
+        numberOfLines={maxLineCount}
         style={styles.label}
       >
         {label}

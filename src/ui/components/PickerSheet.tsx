@@ -6,21 +6,19 @@ interface PickerSheetProps<Value> extends PickerListProps<Value> {
   title: string;
   /** Also called after a selection. */
   onClose: () => void;
-  footer?: ReactNode;
 }
 
 export function PickerSheet<Value extends string | number>({
   title,
   onClose,
   onSelect,
-  footer,
   ...listProps
 }: PickerSheetProps<Value>): ReactNode {
   return (
     <Sheet
       title={title}
       onClose={onClose}
-      footer={footer}
+
       isFullHeight={listProps.options.length > MAX_UNSEARCHABLE_OPTION_COUNT}
     >
       <PickerList

@@ -15,25 +15,28 @@ interface ScreenProps extends ScreenBodyProps {
   subtitle?: string;
   /** Icon buttons at the header's trailing edge. */
   actions?: ReactNode;
-  /** Replaces going back, for a screen with steps of its own. */
-  onBack?: () => void;
 }
 
 /** The frame of a stack screen: header, banners, content and footer. */
-export function Screen({ title, subtitle, actions, onBack, ...bodyProps }: ScreenProps): ReactNode {
+export function Screen({ title, subtitle, actions, ...bodyProps }: ScreenProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const route = useRoute();
   const isFirstScreen = useNavigationState((state) => state.routes[0]?.key === route.key);
   const { top } = useSafeAreaInsets();
-  const goBack = onBack ?? (isFirstScreen ? undefined : () => navigation.goBack());
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <View style={[styles.header, { paddingTop: top }]}>
-        {goBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={goBack} />}
-        <View style={[styles.titles, !goBack && styles.leadingTitles]}>
+        {!isFirstScreen && (
+          <IconButton
+            icon="arrow-left"
+            label={t('common.back')}
+            onPress={() => navigation.goBack()}
+          />
+        )}
+        <View style={[styles.titles, isFirstScreen && styles.leadingTitles]}>
           <Text role="heading" variant="title" numberOfLines={1}>
             {title}
           </Text>

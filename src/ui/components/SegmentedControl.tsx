@@ -11,7 +11,6 @@ interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
-  isDisabled?: boolean;
 }
 
 export function SegmentedControl<Value extends string | number | boolean>({
@@ -19,7 +18,6 @@ export function SegmentedControl<Value extends string | number | boolean>({
   options,
   value,
   onChange,
-  isDisabled,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
   const { isDark } = useTheme();
@@ -33,7 +31,7 @@ export function SegmentedControl<Value extends string | number | boolean>({
             key={String(option.value)}
             role="radio"
             aria-checked={isSelected}
-            disabled={isDisabled}
+
             onPress={() => onChange(option.value)}
             style={styles.target}
           >

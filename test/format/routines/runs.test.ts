@@ -24,7 +24,7 @@ beforeAll(() => jest.useFakeTimers({ now: new Date('2026-09-10T10:00:00Z') }));
 afterAll(() => jest.useRealTimers());
 
 describe('describeRun', () => {
-  it.each([
+  test.each([
     ['2026-09-09T22:30:00Z', 'Ran today at 00:30'],
     ['2026-09-09T21:30:00Z', 'Ran yesterday at 23:30'],
     ['2026-09-03T04:00:00Z', 'Ran 3 Sep at 06:00'],
@@ -32,7 +32,7 @@ describe('describeRun', () => {
     expect(describeRun(context, createRun({ at: runAt }))).toBe(expected);
   });
 
-  it.each([
+  test.each([
     [{ result: 'partial', actions: [createOutcome(), offlineOutcome] }, 'North Pump was offline'],
     [
       { result: 'failed', actions: [createOutcome({ status: 'failed', reason: 'timeout' })] },
@@ -48,19 +48,19 @@ describe('describeRun', () => {
     expect(describeRun(context, createRun({ at, ...fields }))).toContain(`at 06:46: ${expected}`);
   });
 
-  it('gives only the conditions that did not pass as the reason for a skip', () => {
+  test('gives only the conditions that did not pass as the reason for a skip', () => {
     const conditions = [{ ...lowTankCheck, isMet: true }, createCheck()];
     expect(describeRun(context, createSkippedRun({ at, conditions }))).toBe(
       'Skipped today at 06:46: 8 mm of rain due',
     );
   });
 
-  it('counts further reasons', () => {
+  test('counts further reasons', () => {
     const run = createSkippedRun({ at, conditions: [lowTankCheck, createCheck()] });
     expect(describeRun(context, run)).toBe('Skipped today at 06:46: Tank at 12 %, and 1 more');
   });
 
-  it('names the valve that a sequence could not open', () => {
+  test('names the valve that a sequence could not open', () => {
     const steps = [
       createStepOutcome('East', { reason: 'shortened' }),
       createStepOutcome('West', { status: 'failed', reason: 'timeout' }),
@@ -75,7 +75,7 @@ describe('describeRun', () => {
 describe('describeObservation', () => {
   const frost = { type: 'forecast_temperature', operator: '<', tempC: 2, forecastWindowHours: 6 };
 
-  it.each([
+  test.each([
     [{ value: 0 }, 'no rain due'],
     [{ value: null, unknownReason: 'no_forecast' }, 'no recent forecast'],
     [{ definition: frost, value: 4 }, 'a low of 4.0 °C forecast'],
@@ -89,7 +89,7 @@ describe('describeObservation', () => {
     expect(describeObservation(context, createCheck(fields))).toBe(expected);
   });
 
-  it('gives rain in inches to an imperial user', () => {
+  test('gives rain in inches to an imperial user', () => {
     expect(describeObservation(createTestContext({ units: 'imperial' }), createCheck())).toBe(
       '0.31 in of rain due',
     );
@@ -97,11 +97,11 @@ describe('describeObservation', () => {
 });
 
 describe('summarizeRunSource', () => {
-  it('gives the reading that fired a sensor trigger', () => {
+  test('gives the reading that fired a sensor trigger', () => {
     expect(summarizeRunSource(context, createRun()).subtitle).toBe('Soil probe at 22.0 %');
   });
 
-  it('attributes the run of a deleted account to a former member', () => {
+  test('attributes the run of a deleted account to a former member', () => {
     const run = createRun({ source: 'manual', trigger: null });
     expect(summarizeRunSource(context, run).title).toBe('Run by Former member');
   });

@@ -25,7 +25,7 @@ const sequence = {
 };
 
 describe('describeTrigger', () => {
-  it.each([
+  test.each([
     [morningTrigger, 'Every day at 07:00'],
     [{ ...morningTrigger, weekdays: [5, 4, 3, 2, 1] }, 'Weekdays at 07:00'],
     [{ ...morningTrigger, weekdays: [6, 7] }, 'Weekends at 07:00'],
@@ -45,7 +45,7 @@ describe('describeTrigger', () => {
     expect(describeTrigger(context, trigger)).toBe(expected);
   });
 
-  it.each([
+  test.each([
     [rain, '0.5 in of rain due within 12 h'],
     [{ ...rain, minPrecipMm: 5 }, '0.2 in of rain due within 12 h'],
     [{ ...rain, minPrecipMm: 3.175 }, '0.125 in of rain due within 12 h'],
@@ -56,19 +56,19 @@ describe('describeTrigger', () => {
 });
 
 describe('summarizeTrigger', () => {
-  it('shows the current reading beside the limit', () => {
+  test('shows the current reading beside the limit', () => {
     expect(summarizeTrigger(context, drySoilTrigger)).toEqual({
       title: 'Soil moisture is below 25 %',
       subtitle: 'Soil probe · for 10 min · now 21.5 %',
     });
   });
 
-  it('does not present a cached reading as current', () => {
+  test('does not present a cached reading as current', () => {
     const offlineContext = createTestContext({ isOffline: true });
     expect(summarizeTrigger(offlineContext, drySoilTrigger).subtitle).toContain('last read 21.5 %');
   });
 
-  it('does not present a stale reading as current', () => {
+  test('does not present a stale reading as current', () => {
     const latestReadings = [createReading('soil_moisture', 30, { isStale: true })];
     const staleContext = createTestContext({ devices: [createSensor({ latestReadings })] });
     expect(summarizeTrigger(staleContext, drySoilTrigger).subtitle).toContain('last read 30.0 %');
@@ -76,7 +76,7 @@ describe('summarizeTrigger', () => {
 });
 
 describe('describeCondition', () => {
-  it.each([
+  test.each([
     [unlessRainCondition, 'unless rain is due'],
     [rain, 'if rain is due'],
     [frost, 'if the forecast is below 2 °C'],
@@ -89,21 +89,21 @@ describe('describeCondition', () => {
 });
 
 describe('describeRoutine', () => {
-  it('joins the trigger, the conditions and the actions', () => {
+  test('joins the trigger, the conditions and the actions', () => {
     const actions = [sequence, { type: 'notify', message: 'Watering' }];
     expect(
       describeRoutine(context, { trigger: sunrise, conditions: [unlessRainCondition], actions }),
     ).toBe('30 min before sunrise, unless rain is due: 2 valves in turn, notify everyone');
   });
 
-  it('says so when the last action was removed', () => {
+  test('says so when the last action was removed', () => {
     expect(describeRoutine(context, createRoutine({ trigger: morningTrigger, actions: [] }))).toBe(
       'Every day at 07:00: nothing to do',
     );
   });
 });
 
-it('names every device of a sequence', () => {
+test('names every device of a sequence', () => {
   const orchard = createTestContext({ devices: [createDevice(), ...valves] });
   expect(summarizeAction(orchard, sequence).subtitle).toBe(
     'East, West · with North Pump · 1 h 20 min in all',
@@ -111,15 +111,15 @@ it('names every device of a sequence', () => {
 });
 
 describe('describeCommandRisk', () => {
-  it('has no warning for a timed run of ordinary equipment', () => {
+  test('has no warning for a timed run of ordinary equipment', () => {
     expect(describeCommandRisk(context, pumpAction)).toBeUndefined();
   });
 
-  it('warns that an untimed start stays on', () => {
+  test('warns that an untimed start stays on', () => {
     expect(describeCommandRisk(context, { ...pumpAction, action: 'on' })).toMatch(/stays on until/);
   });
 
-  it.each(['off', 'on_for'])('warns that %s ends with life support off', (action) => {
+  test.each(['off', 'on_for'])('warns that %s ends with life support off', (action) => {
     const lifeSupport = createTestContext({ devices: [createDevice({ isLifeSupport: true })] });
     expect(describeCommandRisk(lifeSupport, { ...pumpAction, action })).toMatch(/depend on/);
   });

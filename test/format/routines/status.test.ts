@@ -15,7 +15,7 @@ beforeAll(() => jest.useFakeTimers({ now: nowMs }));
 afterAll(() => jest.useRealTimers());
 
 describe('getRoutineStatus', () => {
-  it.each([
+  test.each([
     [null, 'Watching Soil probe · now 21.5 %'],
     [{ type: 'hold', until }, 'Past the limit · runs at 12:08 if it stays there'],
     [{ type: 'cooldown', until }, 'Waiting between runs, until 12:08'],
@@ -27,26 +27,26 @@ describe('getRoutineStatus', () => {
     expect(getRoutineStatus(context, createRoutine({ waitingFor })).text).toBe(expected);
   });
 
-  it('gives the end of a pause', () => {
+  test('gives the end of a pause', () => {
     const routine = createRoutine({ pausedUntil: '2026-09-11T10:00:00Z' });
     expect(getRoutineStatus(context, routine).text).toBe('Paused until tomorrow at 12:00');
   });
 
-  it('does not claim to watch a sensor while switched off', () => {
+  test('does not claim to watch a sensor while switched off', () => {
     expect(getRoutineStatus(context, createRoutine({ enabled: false }))).toBeNull();
   });
 
-  it('has no wait for a time trigger', () => {
+  test('has no wait for a time trigger', () => {
     expect(getRoutineStatus(context, createRoutine({ trigger: morningTrigger }))).toBeNull();
   });
 });
 
 describe('describeNextRun', () => {
-  it('gives only the time within 24 h', () => {
+  test('gives only the time within 24 h', () => {
     expect(describeNextRun(context, '2026-09-11T03:41:00Z', nowMs)).toBe('Next 05:41');
   });
 
-  it('adds the date from 24 h on', () => {
+  test('adds the date from 24 h on', () => {
     expect(describeNextRun(context, '2026-09-11T10:00:00Z', nowMs)).toBe('Next 11 Sep, 12:00');
   });
 });
@@ -62,15 +62,15 @@ describe('sequence progress', () => {
     isStopping: false,
   };
 
-  it('counts down the open valve', () => {
+  test('counts down the open valve', () => {
     expect(describeSequencePhase(progress, nowMs)).toBe('West · 8 min left');
   });
 
-  it('includes the elapsed part of the current step', () => {
+  test('includes the elapsed part of the current step', () => {
     expect(getSequenceFraction(progress, nowMs)).toBe(1.5 / 4);
   });
 
-  it('does not run past the current step when the data is old', () => {
+  test('does not run past the current step when the data is old', () => {
     expect(getSequenceFraction(progress, nowMs + 3_600_000)).toBe(2 / 4);
   });
 });

@@ -21,7 +21,11 @@ export function RoutineRunsScreen({ route, navigation }: ScreenProps<'RoutineRun
   const { t } = useTranslation();
   const { timeZoneNote } = useSiteTime();
   const dashboardQuery = useDashboardQuery();
-  const routineQuery = combineQueries(useRoutineQuery(routineId), dashboardQuery);
+  // Polled, because "Run now" confirms the routine's actions, which another member may change.
+  const routineQuery = combineQueries(
+    useRoutineQuery(routineId, { isPolled: true }),
+    dashboardQuery,
+  );
   const runsQuery = useRoutineRunsQuery(routineId);
   const routine = routineQuery.data;
   const hasRuns = routine && listItems(runsQuery.data).length > 0;

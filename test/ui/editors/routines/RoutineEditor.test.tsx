@@ -13,7 +13,7 @@ async function renameRoutine(name) {
 }
 
 describe('draft', () => {
-  it('asks before it is discarded, and saves nothing', async () => {
+  test('asks before it is discarded, and saves nothing', async () => {
     const api = await openEditor();
     await renameRoutine('Drip line');
     await pressButton('Back');
@@ -22,14 +22,14 @@ describe('draft', () => {
     expect(api.getRequests('PATCH /routines/{id}')).toEqual([]);
   });
 
-  it('shows in the list once saved', async () => {
+  test('shows in the list once saved', async () => {
     const api = await openEditor();
     await renameRoutine('Drip line');
     await saveRoutine(api);
     expect(await screen.findByRole('switch', { name: 'Drip line' })).toBeOnTheScreen();
   });
 
-  it('saves the cooldown', async () => {
+  test('saves the cooldown', async () => {
     const api = await openEditor();
     await pressButton(/^Wait between runs/);
     await fillField('At least', '90');
@@ -37,14 +37,14 @@ describe('draft', () => {
     expect((await saveRoutine(api)).cooldownMin).toBe(90);
   });
 
-  it('needs a trigger and an action', async () => {
+  test('needs a trigger and an action', async () => {
     await renderScreen('RoutineEditor', {});
     await pressButton('Save');
     expect(await screen.findByText('Choose what starts this routine')).toBeOnTheScreen();
     expect(screen.getByText('Add at least one action')).toBeOnTheScreen();
   });
 
-  it('is kept after a refusal, which shows at the row concerned', async () => {
+  test('is kept after a refusal, which shows at the row concerned', async () => {
     const api = await openEditor({ actions: [{ type: 'notify', message: 'Dry' }, pumpAction] });
     const code = 'device_routine_limit_reached';
     const errors = [{ path: 'actions.1.deviceId', code, message: code }];
@@ -57,7 +57,7 @@ describe('draft', () => {
   });
 });
 
-it('lets a routine that lost its sensor choose another', async () => {
+test('lets a routine that lost its sensor choose another', async () => {
   const api = await openEditor({
     enabled: false,
     trigger: { ...drySoilTrigger, deviceId: 'removed-sensor' },
@@ -70,7 +70,7 @@ it('lets a routine that lost its sensor choose another', async () => {
 });
 
 describe('preview', () => {
-  it('counts the firings of last week', async () => {
+  test('counts the firings of last week', async () => {
     const point = { at: getTimeFromNow(-60), min: 20, avg: 22, max: 24 };
     const { replay } = createFakeApi().state.routinePreview;
     const routinePreview = { nextRuns: [], replay: { ...replay, points: [point], firingCount: 4 } };
@@ -78,7 +78,7 @@ describe('preview', () => {
     expect(await screen.findByText('Would have triggered 4 times last week')).toBeOnTheScreen();
   });
 
-  it("lists the next runs in the site's time zone", async () => {
+  test("lists the next runs in the site's time zone", async () => {
     const routinePreview = { nextRuns: ['2040-07-01T05:00:00Z'], replay: null };
     await openEditor({ trigger: morningTrigger }, { routinePreview });
     expect(await screen.findByText('1 Jul 2040 at 07:00')).toBeOnTheScreen();
@@ -86,7 +86,7 @@ describe('preview', () => {
 });
 
 describe('saved routine', () => {
-  it('pauses for 2 days', async () => {
+  test('pauses for 2 days', async () => {
     const api = await openEditor();
     await pressButton('Pause');
     await pressButton(/^Pause for 2 days/);
@@ -94,13 +94,13 @@ describe('saved routine', () => {
     expect(api.getRequests('POST /routines/{id}/pause')[0].body).toEqual({ days: 2 });
   });
 
-  it('resumes', async () => {
+  test('resumes', async () => {
     await openEditor({ pausedUntil: getTimeFromNow(600) });
     await pressButton('Resume now');
     expect(await screen.findByRole('button', { name: 'Pause' })).toBeOnTheScreen();
   });
 
-  it('is duplicated as a new routine', async () => {
+  test('is duplicated as a new routine', async () => {
     const api = await openEditor();
     await pressButton('Duplicate');
     await screen.findByRole('heading', { name: 'Water when dry (copy)' });
@@ -111,7 +111,7 @@ describe('saved routine', () => {
     ]);
   });
 
-  it('is deleted only after a confirmation', async () => {
+  test('is deleted only after a confirmation', async () => {
     const api = await openEditor();
     await pressButton('Delete routine');
     expect(api.state.routines).toHaveLength(1);
@@ -120,14 +120,14 @@ describe('saved routine', () => {
   });
 });
 
-it('is read-only for a Viewer', async () => {
+test('is read-only for a Viewer', async () => {
   await openEditor({}, { role: 'viewer' });
   expect(screen.getByText('North Pump on for 20 min')).toBeOnTheScreen();
   const controlNames = /Save|Test now|Rename|Add a|North Pump|Delete|Duplicate|Pause/;
   expect(screen.queryAllByRole('button', { name: controlNames })).toEqual([]);
 });
 
-it('cannot save or test while offline', async () => {
+test('cannot save or test while offline', async () => {
   const api = await openEditor();
   await act(async () => api.setReachable(false));
   await screen.findByText("You're offline");
@@ -135,7 +135,7 @@ it('cannot save or test while offline', async () => {
   expect(screen.getByRole('button', { name: 'Test now' })).toBeDisabled();
 });
 
-it('says when the routine no longer exists', async () => {
+test('says when the routine no longer exists', async () => {
   await renderScreen('RoutineEditor', { routineId: 'deleted-routine' });
   expect(await screen.findByText(/no longer here/)).toBeOnTheScreen();
 });

@@ -16,20 +16,20 @@ async function startTest() {
   await screen.findByText('Waiting for an answer…');
 }
 
-it('runs nothing until it is confirmed', async () => {
+test('runs nothing until it is confirmed', async () => {
   const api = await openEditor();
   await pressButton('Test now');
   await screen.findByText('This really switches your devices, once.');
   expect(api.getRequests('POST /routines/test')).toEqual([]);
 });
 
-it('says why a real run would be skipped now', async () => {
+test('says why a real run would be skipped now', async () => {
   await openEditor({ conditions: [unlessRainCondition] }, { conditionChecks: [createCheck()] });
   await pressButton('Test now');
   expect(await screen.findByText('8 mm of rain due. The test runs anyway.')).toBeOnTheScreen();
 });
 
-it("runs the draft's actions, not the saved ones", async () => {
+test("runs the draft's actions, not the saved ones", async () => {
   const api = await openEditor();
   await pressButton(/^North Pump on for/);
   await fillField('Run for', '3');
@@ -40,7 +40,7 @@ it("runs the draft's actions, not the saved ones", async () => {
   ]);
 });
 
-it('shows each outcome as it arrives', async () => {
+test('shows each outcome as it arrives', async () => {
   const api = await openEditor();
   await startTest();
   const actions = [createOutcome({ status: 'blocked', reason: 'estopped' })];
@@ -48,7 +48,7 @@ it('shows each outcome as it arrives', async () => {
   expect(await screen.findByText('Blocked: North Pump was emergency stopped')).toBeOnTheScreen();
 });
 
-it('can stop a sequence under test', async () => {
+test('can stop a sequence under test', async () => {
   const api = await openEditor();
   await startTest();
   const steps = [createStepOutcome('East', { status: 'running' })];
@@ -57,7 +57,7 @@ it('can stop a sequence under test', async () => {
   expect(await screen.findByText('Stopped early')).toBeOnTheScreen();
 });
 
-it('shows a refusal', async () => {
+test('shows a refusal', async () => {
   const api = await openEditor();
   api.refuse('POST /routines/test', 403, 'role_required');
   await pressButton('Test now');

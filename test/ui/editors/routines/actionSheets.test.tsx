@@ -22,13 +22,13 @@ async function addAction(typeName) {
 }
 
 describe('device action', () => {
-  it('offers only devices with an output', async () => {
+  test('offers only devices with an output', async () => {
     await addAction(/^Switch a device/);
     await screen.findByRole('radio', { name: /North Pump/ });
     expect(screen.queryByRole('radio', { name: /Soil probe/ })).toBeNull();
   });
 
-  it.each([
+  test.each([
     ['0', 'Enter a number from 1 to 720'],
     ['721', 'Enter a number from 1 to 720'],
     ['2,5', 'Enter a whole number'],
@@ -40,7 +40,7 @@ describe('device action', () => {
     expect(await screen.findByText(message)).toBeOnTheScreen();
   });
 
-  it('drops the duration of an untimed action', async () => {
+  test('drops the duration of an untimed action', async () => {
     const api = await openEditor();
     await pressButton(/^North Pump on for/);
     await fillField('Run for', '');
@@ -51,7 +51,7 @@ describe('device action', () => {
     ]);
   });
 
-  it('warns that an untimed start stays on', async () => {
+  test('warns that an untimed start stays on', async () => {
     await openEditor();
     await pressButton(/^North Pump on for/);
     await pressRadio('On');
@@ -59,7 +59,7 @@ describe('device action', () => {
   });
 });
 
-it('saves a trimmed message', async () => {
+test('saves a trimmed message', async () => {
   const api = await addAction(/^Notify everyone/);
   await fillField('Message', ' Check the tank ');
   await finishSheet();
@@ -67,7 +67,7 @@ it('saves a trimmed message', async () => {
 });
 
 describe('sequence', () => {
-  it('saves the pump and each valve with its time', async () => {
+  test('saves the pump and each valve with its time', async () => {
     const api = await addAction(/^Valves in turn/);
     await pressButton(/^No pump/);
     await pressRadio(/North Pump/);
@@ -80,7 +80,7 @@ describe('sequence', () => {
     expect((await saveRoutine(api)).actions).toEqual([sequence]);
   });
 
-  it('moves a valve together with its time', async () => {
+  test('moves a valve together with its time', async () => {
     const api = await openEditor({ actions: [sequence] }, orchard);
     await pressButton(/^2 valves in turn/);
     await pressButton('Move West up');
@@ -88,7 +88,7 @@ describe('sequence', () => {
     expect((await saveRoutine(api)).actions[0].steps).toEqual([...sequence.steps].reverse());
   });
 
-  it('does not offer a device twice', async () => {
+  test('does not offer a device twice', async () => {
     await openEditor({ actions: [sequence] }, orchard);
     await pressButton(/^2 valves in turn/);
     await pressButton('Remove West');
@@ -96,7 +96,7 @@ describe('sequence', () => {
     expect(screen.getByRole('radio')).toHaveTextContent(/West/);
   });
 
-  it('needs a valve', async () => {
+  test('needs a valve', async () => {
     await addAction(/^Valves in turn/);
     await pressButton('Done');
     expect(await screen.findByText('Add at least one valve')).toBeOnTheScreen();

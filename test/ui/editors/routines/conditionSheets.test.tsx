@@ -10,13 +10,13 @@ async function addCondition(typeName) {
   return api;
 }
 
-it('defaults a rain condition to "unless rain is due"', async () => {
+test('defaults a rain condition to "unless rain is due"', async () => {
   const api = await addCondition(/^Rain forecast/);
   await finishSheet();
   expect((await saveRoutine(api)).conditions).toEqual([unlessRainCondition]);
 });
 
-it('saves a sensor condition without a hold time', async () => {
+test('saves a sensor condition without a hold time', async () => {
   const api = await addCondition(/^Sensor reading/);
   await pressRadio(/Soil probe/);
   await pressRadio('Above');
@@ -27,7 +27,7 @@ it('saves a sensor condition without a hold time', async () => {
   ]);
 });
 
-it('saves a time window that spans midnight', async () => {
+test('saves a time window that spans midnight', async () => {
   const api = await addCondition(/^Between two times/);
   await fillField('From', '22:00');
   await fillField('Until', '05:00');
@@ -37,14 +37,14 @@ it('saves a time window that spans midnight', async () => {
   ]);
 });
 
-it('refuses an empty time window', async () => {
+test('refuses an empty time window', async () => {
   await addCondition(/^Between two times/);
   await fillField('Until', '06:00');
   await pressButton('Done');
   expect(await screen.findByText('Choose two different times')).toBeOnTheScreen();
 });
 
-it("saves another device's state", async () => {
+test("saves another device's state", async () => {
   const api = await addCondition(/^Another device/);
   await pressRadio(/North Pump/);
   await pressRadio('Is on');
@@ -54,14 +54,14 @@ it("saves another device's state", async () => {
   ]);
 });
 
-it('removes a condition', async () => {
+test('removes a condition', async () => {
   const api = await openEditor({ conditions: [unlessRainCondition] });
   await pressButton(/^Unless rain is due/);
   await pressButton('Remove from routine');
   expect((await saveRoutine(api)).conditions).toEqual([]);
 });
 
-it('says that forecasts are not set up', async () => {
+test('says that forecasts are not set up', async () => {
   await openEditor({ conditions: [unlessRainCondition] }, { hasForecasts: false });
   expect(await screen.findByText(/^Forecasts aren't set up/)).toBeOnTheScreen();
 });

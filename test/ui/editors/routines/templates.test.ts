@@ -23,7 +23,7 @@ const farm = [
   ...['feeder', 'heater', 'fan', 'light'].map((kind) => createOutput(kind, `Barn ${kind}`)),
 ];
 
-it.each([
+test.each([
   [
     'Water when dry',
     'Soil moisture is below 25 % for 10 min, unless rain is due: North Pump on for 20 min',
@@ -40,27 +40,27 @@ it.each([
   expect(buildTemplate(name, farm)).toMatchObject({ sentence, warning: undefined });
 });
 
-it('uses round limits for an imperial user', () => {
+test('uses round limits for an imperial user', () => {
   expect(buildTemplate('Frost watch', farm, { units: 'imperial' }).sentence).toContain('36 °F');
 });
 
-it('says what the site lacks and leaves that part empty', () => {
+test('says what the site lacks and leaves that part empty', () => {
   expect(buildTemplate('Water when dry', [createDevice()])).toMatchObject({
     trigger: null,
     warning: 'This site has no soil moisture sensor.',
   });
 });
 
-it('leaves the rain condition out when forecasts are not set up', () => {
+test('leaves the rain condition out when forecasts are not set up', () => {
   expect(buildTemplate('Water when dry', farm, { hasForecasts: false }).conditions).toEqual([]);
 });
 
-it("waters with the pump of the probe's zone", () => {
+test("waters with the pump of the probe's zone", () => {
   const devices = [createOutput('pump', 'South Pump', { zoneId: 'Field B' }), ...farm];
   expect(buildTemplate('Water when dry', devices).actions[0].deviceId).toBe('pump-1');
 });
 
-it('runs the only pump through the valves of the zone, never alone', () => {
+test('runs the only pump through the valves of the zone, never alone', () => {
   const pump = createDevice({ zoneId: 'Pump house' });
   const devices = [pump, createSensor(), createOutput('valve', 'East')];
   expect(buildTemplate('Water when dry', devices).actions).toEqual([
@@ -68,18 +68,18 @@ it('runs the only pump through the valves of the zone, never alone', () => {
   ]);
 });
 
-it("shares the pump's maximum run among the valves", () => {
+test("shares the pump's maximum run among the valves", () => {
   const valves = ['East', 'West'].map((name) => createOutput('valve', name));
   const devices = [createDevice({ maxRunDurationMin: 21 }), ...valves];
   const { steps } = buildTemplate('Dawn irrigation', devices).actions[0];
   expect(steps.map(({ durationMin }) => durationMin)).toEqual([10, 10]);
 });
 
-it('measures heat in the air, not in the soil', () => {
+test('measures heat in the air, not in the soil', () => {
   expect(buildTemplate('Ventilate when hot', farm).trigger.deviceId).toBe('air');
 });
 
-it('leaves a life-support fan on, and tells everyone so', () => {
+test('leaves a life-support fan on, and tells everyone so', () => {
   const devices = [airSensor, createOutput('fan', 'Roof fan', { isLifeSupport: true })];
   expect(buildTemplate('Ventilate when hot', devices).actions).toEqual([
     { type: 'command', deviceId: 'Roof fan', action: 'on' },
@@ -87,7 +87,7 @@ it('leaves a life-support fan on, and tells everyone so', () => {
   ]);
 });
 
-it('times every start within the maximum run, and never times life support', () => {
+test('times every start within the maximum run, and never times life support', () => {
   const outputArbitrary = fc.record({
     kind: fc.constantFrom('pump', 'valve', 'feeder', 'heater', 'fan', 'light'),
     zoneId: fc.constantFrom('zone-1', 'zone-2'),

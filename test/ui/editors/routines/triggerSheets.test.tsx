@@ -15,13 +15,13 @@ async function changeTriggerType(typeName) {
 }
 
 describe('sensor trigger', () => {
-  it('shows the current reading beside the limit', async () => {
+  test('shows the current reading beside the limit', async () => {
     await openEditor();
     await pressButton(/^Soil moisture is below/);
     expect(await screen.findByText('Now 21.5 %')).toBeOnTheScreen();
   });
 
-  it('accepts a decimal comma', async () => {
+  test('accepts a decimal comma', async () => {
     const api = await openEditor();
     await pressButton(/^Soil moisture is below/);
     await fillField('Limit', '21,5');
@@ -29,7 +29,7 @@ describe('sensor trigger', () => {
     expect((await saveRoutine(api)).trigger).toEqual({ ...drySoilTrigger, value: 21.5 });
   });
 
-  it.each([
+  test.each([
     ['2,1,5', 'Enter a number, such as 21.5'],
     ['250', 'Enter a number from -5 to 110'],
   ])('refuses the limit %s at its field', async (text, message) => {
@@ -40,7 +40,7 @@ describe('sensor trigger', () => {
     expect(await screen.findByText(message)).toBeOnTheScreen();
   });
 
-  it('saves a crossing', async () => {
+  test('saves a crossing', async () => {
     const api = await openEditor();
     await pressButton(/^Soil moisture is below/);
     await pressRadio('Above');
@@ -49,14 +49,14 @@ describe('sensor trigger', () => {
     expect((await saveRoutine(api)).trigger.operator).toBe('crosses_above');
   });
 
-  it("starts another metric's limit from its current reading", async () => {
+  test("starts another metric's limit from its current reading", async () => {
     await openEditor();
     await pressButton(/^Soil moisture is below/);
     await userEvent.press(screen.getByRole('checkbox', { name: 'Temperature' }));
     expect(screen.getByLabelText('Limit')).toHaveDisplayValue('16');
   });
 
-  it('reads 78 °F back as typed after several saves', async () => {
+  test('reads 78 °F back as typed after several saves', async () => {
     const api = await openEditor({ trigger: heatTrigger }, { user: imperialUser });
     await pressButton(/^Temperature is above/);
     await fillField('Limit', '78');
@@ -70,14 +70,14 @@ describe('sensor trigger', () => {
     }
   });
 
-  it('keeps a metric limit that an imperial user did not edit', async () => {
+  test('keeps a metric limit that an imperial user did not edit', async () => {
     const api = await openEditor({ trigger: heatTrigger }, { user: imperialUser });
     await pressButton(/^Temperature is above/);
     await finishSheet();
     expect((await saveRoutine(api)).trigger.value).toBe(heatTrigger.value);
   });
 
-  it('finds one sensor among 500', async () => {
+  test('finds one sensor among 500', async () => {
     const devices = Array.from({ length: 500 }, (_, index) =>
       createSensor({ id: `sensor-${index + 1}`, name: `Probe ${index + 1}` }),
     );
@@ -92,7 +92,7 @@ describe('sensor trigger', () => {
 });
 
 describe('time trigger', () => {
-  it('saves the time and the days', async () => {
+  test('saves the time and the days', async () => {
     const api = await openEditor();
     await changeTriggerType(/^Time of day/);
     await fillField('Time', '06:30');
@@ -105,7 +105,7 @@ describe('time trigger', () => {
     });
   });
 
-  it('needs a weekday', async () => {
+  test('needs a weekday', async () => {
     await openEditor({ trigger: { ...morningTrigger, weekdays: [1] } });
     await pressButton(/^At 07:00/);
     await userEvent.press(screen.getByRole('checkbox', { name: 'Mon' }));
@@ -114,7 +114,7 @@ describe('time trigger', () => {
   });
 });
 
-it('saves a time before sunset as a negative offset', async () => {
+test('saves a time before sunset as a negative offset', async () => {
   const api = await openEditor();
   await changeTriggerType(/^Sunrise or sunset/);
   await pressRadio('Sunset');
@@ -123,7 +123,7 @@ it('saves a time before sunset as a negative offset', async () => {
   expect((await saveRoutine(api)).trigger).toMatchObject({ event: 'sunset', offsetMin: -45 });
 });
 
-it('saves rain typed in inches as millimetres', async () => {
+test('saves rain typed in inches as millimetres', async () => {
   const api = await openEditor({}, { user: imperialUser });
   await changeTriggerType(/^Rain forecast/);
   await fillField('At least', '0,5');
@@ -135,7 +135,7 @@ it('saves rain typed in inches as millimetres', async () => {
   });
 });
 
-it('saves a forecast temperature below zero', async () => {
+test('saves a forecast temperature below zero', async () => {
   const api = await openEditor();
   await changeTriggerType(/^Temperature forecast/);
   await fillField('Limit', '-2,5');

@@ -32,34 +32,34 @@ async function openList(routineFields = {}, apiOptions = {}) {
   return api;
 }
 
-it('shows a routine as one sentence', async () => {
+test('shows a routine as one sentence', async () => {
   await openList();
   expect(
     screen.getByText('Soil moisture is below 25 % for 10 min: North Pump on for 20 min'),
   ).toBeOnTheScreen();
 });
 
-it('shows the last result with its reason, and the next run', async () => {
+test('shows the last result with its reason, and the next run', async () => {
   const lastRun = createSkippedRun();
   await openList({ trigger: morningTrigger, lastRun, nextRunAt: getTimeFromNow(90) });
   expect(screen.getByText(/^Skipped \w+ at \d\d:\d\d: 8 mm of rain due$/)).toBeOnTheScreen();
   expect(screen.getByText(/^Next \d\d:\d\d$/)).toBeOnTheScreen();
 });
 
-it('says why a routine was switched off', async () => {
+test('says why a routine was switched off', async () => {
   const disabledReason = { type: 'last_action_removed', deviceName: 'Old pump' };
   await openList({ enabled: false, actions: [], disabledReason });
   expect(screen.getByText(/^Switched off because Old pump was removed/)).toBeOnTheScreen();
 });
 
-it('opens the run log in one tap', async () => {
+test('opens the run log in one tap', async () => {
   await openList({}, { routineRuns: [createSkippedRun()] });
   await pressButton(/^Run log of Water when dry/);
   expect(await screen.findByText('Skipped: 8 mm of rain due')).toBeOnTheScreen();
 });
 
 describe('switch', () => {
-  it('switches the routine off', async () => {
+  test('switches the routine off', async () => {
     await openList();
     await userEvent.press(screen.getByRole('switch', { name: 'Water when dry' }));
     await waitFor(() =>
@@ -67,7 +67,7 @@ describe('switch', () => {
     );
   });
 
-  it('stays as it was after a refusal', async () => {
+  test('stays as it was after a refusal', async () => {
     const api = await openList();
     api.refuse('PATCH /routines/{id}', 403, 'role_required');
     await userEvent.press(screen.getByRole('switch', { name: 'Water when dry' }));
@@ -75,7 +75,7 @@ describe('switch', () => {
     expect(screen.getByRole('switch', { name: 'Water when dry' })).toBeChecked();
   });
 
-  it('is disabled while offline', async () => {
+  test('is disabled while offline', async () => {
     const api = await openList();
     await act(async () => api.setReachable(false));
     await screen.findByText("You're offline");
@@ -84,37 +84,37 @@ describe('switch', () => {
 });
 
 describe('running sequence', () => {
-  it('shows the open valve', async () => {
+  test('shows the open valve', async () => {
     await openList({ sequenceProgress });
     expect(screen.getByText(/^West valve · \d+ min left$/)).toBeOnTheScreen();
     expect(screen.getByText('Valve 2 of 3')).toBeOnTheScreen();
   });
 
-  it('does not count down while offline', async () => {
+  test('does not count down while offline', async () => {
     const api = await openList({ sequenceProgress });
     await act(async () => api.setReachable(false));
     expect(await screen.findByText('Was at West valve when last seen')).toBeOnTheScreen();
   });
 
-  it('stops in one tap', async () => {
+  test('stops in one tap', async () => {
     await openList({ sequenceProgress }, { routineRuns: [createRun({ result: null })] });
     await pressButton('Stop Water when dry');
     expect(await screen.findByText(/^Stopped early/)).toBeOnTheScreen();
   });
 });
 
-it('has no controls for a Viewer', async () => {
+test('has no controls for a Viewer', async () => {
   await openList({ sequenceProgress }, { role: 'viewer' });
   expect(screen.queryByRole('switch', { name: 'Water when dry' })).toBeNull();
   expect(screen.queryByRole('button', { name: /New routine|Stop Water/ })).toBeNull();
 });
 
-it('tells a Viewer who sets up routines when there are none', async () => {
+test('tells a Viewer who sets up routines when there are none', async () => {
   await openTab(createFakeApi({ role: 'viewer' }));
   expect(await screen.findByText(/an Owner or Operator sets up/)).toBeOnTheScreen();
 });
 
-it('loads again after a failure', async () => {
+test('loads again after a failure', async () => {
   const api = createFakeApi({ routines: [createRoutine()] });
   const listRoutines = api.routes['GET /routines'];
   api.refuse('GET /routines', 500, 'internal_error');

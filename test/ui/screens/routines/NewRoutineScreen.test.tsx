@@ -8,7 +8,7 @@ import {
 import { pressButton } from '../../../support/interactions';
 import { renderScreen } from '../../../support/render';
 
-it('creates "Water when dry" in three taps from the Automations tab', async () => {
+test('creates "Water when dry" in three taps from the Automations tab', async () => {
   const { api } = await renderScreen('Tabs', { screen: 'Automations' });
   await pressButton('New routine');
   await pressButton(/^Water when dry/);
@@ -27,20 +27,20 @@ it('creates "Water when dry" in three taps from the Automations tab', async () =
   ]);
 });
 
-it('says which device a template lacks', async () => {
+test('says which device a template lacks', async () => {
   await renderScreen('NewRoutine');
   expect(await screen.findByRole('button', { name: /^Feed daily/ })).toHaveTextContent(
     /This site has no feeder/,
   );
 });
 
-it('opens a blank routine', async () => {
+test('opens a blank routine', async () => {
   await renderScreen('NewRoutine');
   await pressButton(/^Start from scratch/);
   expect(await screen.findByRole('button', { name: 'Choose what starts it' })).toBeOnTheScreen();
 });
 
-it('offers a Viewer no templates', async () => {
+test('offers a Viewer no templates', async () => {
   await renderScreen('NewRoutine', undefined, { api: createFakeApi({ role: 'viewer' }) });
   await screen.findByText(/only an Owner or Operator can change routines/);
   expect(screen.queryByText('Feed daily')).toBeNull();

@@ -24,26 +24,26 @@ function openLog(api) {
   return renderScreen('RoutineRuns', { routineId: 'routine-1' }, { api });
 }
 
-it('explains the newest run without a tap', async () => {
+test('explains the newest run without a tap', async () => {
   await openLog(createApi([partialRun]));
   expect(await screen.findByText('Soil probe at 22.0 %')).toBeOnTheScreen();
   expect(screen.getByText('Failed: North Pump was offline')).toBeOnTheScreen();
 });
 
-it('expands an older run to the value that each condition saw', async () => {
+test('expands an older run to the value that each condition saw', async () => {
   await openLog(createApi([createRun(), createSkippedRun({ id: 'run-0' })]));
   await pressButton(/^Skipped: 8 mm of rain due/);
   expect(screen.getByText('Did not pass: 8 mm of rain due')).toBeOnTheScreen();
 });
 
-it('lists each valve of a sequence with its times', async () => {
+test('lists each valve of a sequence with its times', async () => {
   const times = { startedAt: '2026-09-10T03:41:00Z', endsAt: '2026-09-10T03:56:00Z' };
   const actions = [createSequenceOutcome([createStepOutcome('East', times)])];
   await openLog(createApi([createRun({ actions })]));
   expect(await screen.findByText('Done · 05:41–05:56')).toBeOnTheScreen();
 });
 
-it('loads older runs at the end of the list', async () => {
+test('loads older runs at the end of the list', async () => {
   const api = createApi([]);
   api.routes['GET /routines/{id}/runs'] = ({ query }) =>
     query.cursor
@@ -54,7 +54,7 @@ it('loads older runs at the end of the list', async () => {
 });
 
 describe('Run now', () => {
-  it('repeats a partial run after a confirmation', async () => {
+  test('repeats a partial run after a confirmation', async () => {
     await openLog(createApi([partialRun]));
     await pressButton('Run now');
     await screen.findByText('Run “Water when dry” now?');
@@ -62,7 +62,7 @@ describe('Run now', () => {
     expect(await screen.findByText('Run by Alex')).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     ['after a successful run', createRun(), 'owner'],
     ['to a Viewer', partialRun, 'viewer'],
   ])('is not offered %s', async (_description, run, role) => {
@@ -71,7 +71,7 @@ describe('Run now', () => {
     expect(screen.queryByRole('button', { name: 'Run now' })).toBeNull();
   });
 
-  it('is disabled while offline', async () => {
+  test('is disabled while offline', async () => {
     const { api } = await openLog(createApi([partialRun]));
     await screen.findByText('Soil probe at 22.0 %');
     await act(async () => api.setReachable(false));
@@ -80,14 +80,23 @@ describe('Run now', () => {
   });
 });
 
-it('says when there are no runs', async () => {
+test('says when there are no runs', async () => {
   await openLog(createApi([]));
   expect(await screen.findByText('No runs yet')).toBeOnTheScreen();
 });
 
-it('offers to try again after a failure', async () => {
+test('offers to try again after a failure', async () => {
   const api = createApi([]);
   api.refuse('GET /routines/{id}/runs', 500, 'internal_error');
   await openLog(api);
   expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+});
+
+test("follows another member's change to the routine", async () => {
+  const { api } = await openLog(createApi([partialRun]));
+  await screen.findByText('Soil probe at 22.0 %');
+
+  api.state.routines[0].name = 'Water the orchard';
+
+  expect(await screen.findByText('Water the orchard')).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { object, string } from 'yup';
+import { object } from 'yup';
 import { createNameSchema, MAX_NAME_LENGTH } from '../../../../app/fieldSchemas';
 import { TextField } from '../../../components/TextField';
 import { useForm } from '../../../hooks/useForm';

@@ -1,8 +1,8 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { NotificationSettingsScreen } from '../../../src/ui/screens/notifications/NotificationSettingsScreen';
-import { createFakeApi } from '../../support/api/createFakeApi';
-import { createFakePushGateway } from '../../support/fakePushGateway';
-import { renderComponent } from '../../support/render';
+import { NotificationSettingsScreen } from '../../../../src/ui/screens/notifications/NotificationSettingsScreen';
+import { createFakeApi } from '../../../support/api/createFakeApi';
+import { createFakePushGateway } from '../../../support/fakePushGateway';
+import { renderComponent } from '../../../support/render';
 
 function renderSettings({ api, push = createFakePushGateway() } = {}) {
   return renderComponent(<NotificationSettingsScreen />, { api, services: { push } });

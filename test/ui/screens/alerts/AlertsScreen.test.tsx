@@ -1,8 +1,8 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { AlertsScreen } from '../../../src/ui/screens/alerts/AlertsScreen';
-import { createFakeApi } from '../../support/api/createFakeApi';
-import { createAlert } from '../../support/api/historyFixtures';
-import { renderComponent, renderScreen } from '../../support/render';
+import { AlertsScreen } from '../../../../src/ui/screens/alerts/AlertsScreen';
+import { createFakeApi } from '../../../support/api/createFakeApi';
+import { createAlert } from '../../../support/api/historyFixtures';
+import { renderComponent, renderScreen } from '../../../support/render';
 
 const ACKNOWLEDGE = { name: /^Acknowledge:/ };
 
@@ -69,7 +69,7 @@ test('a refused acknowledgement shows the role error', async () => {
 test('a resolved alert says when it ended', async () => {
   await renderAlerts({ alerts: [createAlert({ resolvedAt: '2020-09-03T17:20:00Z' })] });
 
-  expect(await screen.findByText('Back online at 3 Sep 2020, 19:20.')).toBeOnTheScreen();
+  expect(await screen.findByText('Back online on 3 Sep 2020 at 19:20.')).toBeOnTheScreen();
 });
 
 test('a Viewer cannot acknowledge', async () => {

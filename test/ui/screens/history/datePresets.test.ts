@@ -1,4 +1,4 @@
-import { resolveDates } from '../../../src/ui/screens/history/datePresets';
+import { resolveDates } from '../../../../src/ui/screens/history/datePresets';
 
 test.each([
   ['today', '2026-03-10', '2026-03-10'],

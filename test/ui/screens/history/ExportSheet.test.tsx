@@ -1,7 +1,7 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { ExportSheet } from '../../../src/ui/screens/history/ExportSheet';
-import { createFakeFileExporter } from '../../support/fakeFileExporter';
-import { renderComponent } from '../../support/render';
+import { ExportSheet } from '../../../../src/ui/screens/history/ExportSheet';
+import { createFakeFileExporter } from '../../../support/fakeFileExporter';
+import { renderComponent } from '../../../support/render';
 
 const EXPORT = { name: 'Export and share' };
 

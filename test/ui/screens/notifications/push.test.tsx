@@ -1,10 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { buildSite } from '../../support/api/accountRoutes';
-import { createFakeApi } from '../../support/api/createFakeApi';
-import { createAlert } from '../../support/api/historyFixtures';
-import { createFakePushGateway } from '../../support/fakePushGateway';
-import { renderApp, renderScreen } from '../../support/render';
+import { buildSite } from '../../../support/api/accountRoutes';
+import { createFakeApi } from '../../../support/api/createFakeApi';
+import { createAlert } from '../../../support/api/historyFixtures';
+import { createFakePushGateway } from '../../../support/fakePushGateway';
+import { renderApp, renderScreen } from '../../../support/render';
 
 const createTap = (data) => ({ title: '', body: '', data, isOpened: true });
 const createTwoSiteApi = () =>

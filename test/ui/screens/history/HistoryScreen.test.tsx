@@ -1,9 +1,9 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { HistoryScreen } from '../../../src/ui/screens/history/HistoryScreen';
-import { buildSite } from '../../support/api/accountRoutes';
-import { createFakeApi } from '../../support/api/createFakeApi';
-import { createCommandEntry, createReadingEntry } from '../../support/api/historyFixtures';
-import { renderComponent, renderScreen } from '../../support/render';
+import { HistoryScreen } from '../../../../src/ui/screens/history/HistoryScreen';
+import { buildSite } from '../../../support/api/accountRoutes';
+import { createFakeApi } from '../../../support/api/createFakeApi';
+import { createCommandEntry, createReadingEntry } from '../../../support/api/historyFixtures';
+import { renderComponent, renderScreen } from '../../../support/render';
 
 function renderHistory(state = {}) {
   return renderComponent(<HistoryScreen />, { api: createFakeApi(state) });

@@ -1,10 +1,10 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
-import { AlertBanner } from '../../../src/ui/screens/alerts/AlertBanner';
-import { AlertsTabBadge } from '../../../src/ui/screens/alerts/AlertsTabBadge';
-import { buildSite } from '../../support/api/accountRoutes';
-import { createFakeApi } from '../../support/api/createFakeApi';
-import { createAlert } from '../../support/api/historyFixtures';
-import { renderComponent } from '../../support/render';
+import { AlertBanner } from '../../../../src/ui/screens/alerts/AlertBanner';
+import { AlertsTabBadge } from '../../../../src/ui/screens/alerts/AlertsTabBadge';
+import { buildSite } from '../../../support/api/accountRoutes';
+import { createFakeApi } from '../../../support/api/createFakeApi';
+import { createAlert } from '../../../support/api/historyFixtures';
+import { renderComponent } from '../../../support/render';
 
 const createCriticalAlert = (overrides) =>
   createAlert({ id: 'critical', severity: 'critical', title: 'Too hot', ...overrides });
