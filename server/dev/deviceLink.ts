@@ -22,7 +22,7 @@ interface LinkHandlers {
   onMessage(channel: OutboundChannel, payload: unknown): void;
 }
 
-export interface DeviceLink {
+interface DeviceLink {
   /** Resolves after `onConnect`. The link then reconnects by itself until `disconnect`. */
   connect(): Promise<void>;
   disconnect(): Promise<void>;

@@ -8,7 +8,7 @@ export interface AlertReader {
   timezone: string;
 }
 
-export interface AlertText {
+interface AlertText {
   title: string;
   message: string;
 }
@@ -23,7 +23,7 @@ const METRIC_NAMES: Record<Metric, string> = {
   voltage: 'Voltage',
   power: 'Power',
   pressure: 'Pressure',
-  flow_rate: 'Flow',
+  flow_rate: 'Flow rate',
   illuminance: 'Light level',
   co2: 'Carbon dioxide',
 };

@@ -18,7 +18,7 @@ export interface AlertRequest {
   isResolved?: boolean;
 }
 
-export interface RaisedAlert {
+interface RaisedAlert {
   id: string;
   siteId: string;
   causeKey: string;

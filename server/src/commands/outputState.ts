@@ -4,10 +4,7 @@ import type { CommandAction, Commands, DeviceOutputs } from '../database/schema.
 
 export type OutputState = Selectable<DeviceOutputs>;
 export type StoredCommand = Selectable<Commands>;
-export type CommandSummary = Pick<
-  StoredCommand,
-  'id' | 'action' | 'durationMin' | 'status' | 'sentAt'
->;
+type CommandSummary = Pick<StoredCommand, 'id' | 'action' | 'durationMin' | 'status' | 'sentAt'>;
 export type ReportedState = 'on' | 'off' | 'estopped';
 
 export function isStartAction(action: CommandAction): boolean {

@@ -7,7 +7,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import { createJobLogger } from './jobLogger.js';
 
-export const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
+const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
 /** Applies pending migrations to the application's tables and the job queue's. */
 export async function runMigrations(databaseUrl: string, logger: Logger): Promise<void> {

@@ -1,6 +1,6 @@
 import { Socket } from 'node:net';
 
-export interface SocketRegistry {
+interface SocketRegistry {
   createSocket: () => Socket;
   destroySockets(): void;
 }

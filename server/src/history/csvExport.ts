@@ -17,7 +17,7 @@ const CSV_OPTIONS = {
   quote_record_delimiter: true,
 } as const;
 
-export interface CsvExport {
+interface CsvExport {
   filter: LogFilter;
   windows: TimeRange[];
   reader: AlertReader;

@@ -7,7 +7,7 @@ const MAX_EXPORT_COUNT_PER_USER = 2;
 const IDLE_TIMEOUT_MS = 60_000;
 const RETRY_AFTER_SEC = 30;
 
-export interface ExportLimiter {
+interface ExportLimiter {
   /** Counts the export from now until its stream closes. Throws `too_many_exports` at the limit. */
   startExport<Prepared extends { chunks: AsyncIterable<string> }>(
     userId: string,

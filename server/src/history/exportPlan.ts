@@ -12,7 +12,7 @@ const MAX_COUNTED_ITEMS = 500_000;
 /** An export holds one window in memory at a time. */
 const WINDOW_ROW_COUNT = 2000;
 
-export interface ExportPlan {
+interface ExportPlan {
   /** From hourly rollups, so it can include readings just outside the range. */
   estimatedRowCount: number;
   windows: TimeRange[];

@@ -21,7 +21,7 @@ const STARTUP_TIMEOUT_MS = 5000;
 const STARTUP_POLL_INTERVAL_MS = 20;
 
 /** Both MQTT sessions, with the ingestion of their messages and the publishing of the outbox. */
-export interface DeviceLink {
+interface DeviceLink {
   isConnected(): boolean;
   publishOutbox: () => Promise<void>;
   beginPass: () => SchedulerPass;

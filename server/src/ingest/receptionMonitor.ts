@@ -6,7 +6,7 @@ import type { MessageQueue } from './messageQueue.js';
 /** A shorter backlog, such as many devices reporting at once, only postpones the checks. */
 const MAX_TOLERATED_BACKLOG_MS = 10_000;
 
-export interface MessageSource {
+interface MessageSource {
   connection: Connection;
   queue: MessageQueue;
 }

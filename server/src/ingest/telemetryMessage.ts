@@ -8,7 +8,7 @@ const DECIMAL_PATTERN = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
 
 type ValueDropReason = 'unknown_metric' | 'not_a_number' | 'implausible';
 
-export interface TelemetryMessage {
+interface TelemetryMessage {
   at: Date;
   values: { metric: Metric; value: number }[];
   /** One entry for each value that was dropped. */
