@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import type { Routine } from '../../protocol/routineTypes';
 import type { Schemas } from '../../protocol/types';
 import { joinDetails } from '../details';
-import { DAY_MS, formatDuration, MINUTE_MS } from '../time';
+import { formatDuration, MINUTE_MS } from '../time';
 import { getDeviceName, type RoutineContext } from './context';
 import { describeCurrentReading } from './sensors';
 import { formatDayAndTime } from './text';
@@ -59,10 +59,13 @@ export function getRoutineStatus(context: RoutineContext, routine: Routine): Rou
   return isClockTrigger(routine.trigger) ? null : describeWait(context, routine);
 }
 
-/** "Next 05:41" within 24 h, otherwise "Next 3 Sep, 05:41". */
-export function describeNextRun({ time }: RoutineContext, at: string, nowMs: number): string {
-  const isWithinDay = Date.parse(at) - nowMs < DAY_MS;
-  return t('routines.nextRun', { time: isWithinDay ? time.formatTime(at) : time.formatMoment(at) });
+/** "Next 20:23" for today, otherwise "Next tomorrow at 05:41" or "Next 3 Sep at 05:41". */
+export function describeNextRun(context: RoutineContext, at: string, nowMs: number): string {
+  const { time } = context;
+  const isToday = time.formatDay(at) === time.formatDay(nowMs);
+  return t('routines.nextRun', {
+    time: isToday ? time.formatTime(at) : formatDayAndTime(context, at),
+  });
 }
 
 /** "Valve 2 · 12 min left" */

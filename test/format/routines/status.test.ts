@@ -42,12 +42,12 @@ describe('getRoutineStatus', () => {
 });
 
 describe('describeNextRun', () => {
-  test('gives only the time within 24 h', () => {
-    expect(describeNextRun(context, '2026-09-11T03:41:00Z', nowMs)).toBe('Next 05:41');
-  });
-
-  test('adds the date from 24 h on', () => {
-    expect(describeNextRun(context, '2026-09-11T10:00:00Z', nowMs)).toBe('Next 11 Sep, 12:00');
+  test.each([
+    ['2026-09-10T18:23:00Z', 'Next 20:23'],
+    ['2026-09-11T03:41:00Z', 'Next tomorrow at 05:41'],
+    ['2026-09-12T10:00:00Z', 'Next 12 Sep at 12:00'],
+  ])('names the day unless it is today: %s is "%s"', (at, expectedText) => {
+    expect(describeNextRun(context, at, nowMs)).toBe(expectedText);
   });
 });
 
