@@ -27,6 +27,12 @@ test('saves a sensor condition without a hold time', async () => {
   ]);
 });
 
+test('says that a sensor condition must hold for the routine to run', async () => {
+  await addCondition(/^Sensor reading/);
+  await pressRadio(/Soil probe/);
+  expect(screen.getByText('Run only if…')).toBeOnTheScreen();
+});
+
 test('saves a time window that spans midnight', async () => {
   const api = await addCondition(/^Between two times/);
   await fillField('From', '22:00');

@@ -16,9 +16,9 @@ import { LimitField } from './LimitField';
 import { PartSheet, type PartSheetProps } from './PartSheet';
 
 export function ForecastTemperatureSheet(
-  props: PartSheetProps<ConditionOf<'forecast_temperature'>>,
+  props: PartSheetProps<ConditionOf<'forecast_temperature'>> & { isCondition?: boolean },
 ): ReactNode {
-  const { part, onDone, callbacks } = props;
+  const { part, onDone, callbacks, isCondition } = props;
   const { t } = useTranslation();
   const metrics = useMetrics();
   const { units } = useUser();
@@ -46,6 +46,7 @@ export function ForecastTemperatureSheet(
   return (
     <PartSheet
       title={t('routines.types.forecast_temperature.title')}
+      isCondition={isCondition}
       form={form}
       callbacks={callbacks}
     >

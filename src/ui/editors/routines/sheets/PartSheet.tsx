@@ -23,6 +23,8 @@ export interface PartSheetProps<Part> {
 
 interface FrameProps extends PropsWithChildren {
   title: string;
+  /** Says that the test must hold, so that "unless it is low" is not entered as "below". */
+  isCondition?: boolean;
   form: { dirty: boolean; submit: () => void };
   callbacks: PartSheetCallbacks;
   /** While set, the sheet shows this device list instead of its fields. */
@@ -31,7 +33,7 @@ interface FrameProps extends PropsWithChildren {
 }
 
 export function PartSheet(props: FrameProps): ReactNode {
-  const { title, form, callbacks, deviceChoice, onDeviceChoiceEnd, children } = props;
+  const { title, isCondition, form, callbacks, deviceChoice, onDeviceChoiceEnd, children } = props;
   const { t } = useTranslation();
   const closeProps = { onClose: callbacks.onClose, isDirty: form.dirty };
 
@@ -51,7 +53,8 @@ export function PartSheet(props: FrameProps): ReactNode {
   return (
     <Sheet
       {...closeProps}
-      title={title}
+      title={isCondition ? t('routines.editor.conditionQuestion') : title}
+      subtitle={isCondition ? title : undefined}
       footer={<Button label={t('common.done')} onPress={form.submit} />}
     >
       {children}

@@ -48,6 +48,7 @@ export function SensorSheet({ part, onDone, callbacks, isCondition }: SensorShee
   return (
     <PartSheet
       title={t('routines.types.sensor.title')}
+      isCondition={isCondition}
       form={form}
       callbacks={callbacks}
       deviceChoice={isChoosingDevice ? deviceChoice : null}

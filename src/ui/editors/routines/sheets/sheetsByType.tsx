@@ -33,6 +33,12 @@ function RainConditionSheet(props: PartSheetProps<ConditionOf<'rain'>>): ReactNo
   return <RainSheet isCondition {...props} />;
 }
 
+function ForecastTemperatureConditionSheet(
+  props: PartSheetProps<ConditionOf<'forecast_temperature'>>,
+): ReactNode {
+  return <ForecastTemperatureSheet isCondition {...props} />;
+}
+
 export const triggerSheets: SheetsByType<Trigger> = {
   time: TimeSheet,
   sun: SunSheet,
@@ -46,7 +52,7 @@ export const conditionSheets: SheetsByType<Condition> = {
   sensor: SensorConditionSheet,
   time_window: TimeWindowSheet,
   output_state: OutputStateSheet,
-  forecast_temperature: ForecastTemperatureSheet,
+  forecast_temperature: ForecastTemperatureConditionSheet,
 };
 
 export const actionSheets: SheetsByType<Action> = {
