@@ -85,6 +85,14 @@ export function formatMoment(at: Instant, timeZone: string): string {
   return t('time.dateAndTime', { date: formatLocalDate(localDate), time: localTime });
 }
 
+/** For use in a sentence: "at 06:52" for today, otherwise "on 3 Sep at 06:52". */
+export function formatMomentPhrase(at: Instant, timeZone: string): string {
+  const { localDate, localTime } = getWallTime(at, timeZone);
+  return localDate === getLocalDate(getServerNow(), timeZone)
+    ? t('time.atTime', { time: localTime })
+    : t('time.onDateAtTime', { date: formatLocalDate(localDate), time: localTime });
+}
+
 /** "20 min", "1 h" or "4 h 05 min". */
 export function formatDuration(durationMin: number): string {
   const roundedMin = Math.round(durationMin);
@@ -95,9 +103,10 @@ export function formatDuration(durationMin: number): string {
   return t('time.hoursAndMinutes', { hours, minutes: String(minutes).padStart(2, '0') });
 }
 
-/** "4 s ago", "12 min ago", "3 h ago" or "2 days ago". */
+/** "just now", "4 s ago", "12 min ago", "3 h ago" or "2 days ago". */
 export function formatElapsed(at: Instant, nowMs: number): string {
-  const seconds = Math.max(0, Math.floor((nowMs - new Date(at).getTime()) / 1000));
+  const seconds = Math.floor((nowMs - new Date(at).getTime()) / 1000);
+  if (seconds <= 0) return t('time.justNow');
   if (seconds < 60) return t('time.secondsAgo', { count: seconds });
   if (seconds < 3_600) return t('time.minutesAgo', { count: Math.floor(seconds / 60) });
   if (seconds < 86_400) return t('time.hoursAgo', { count: Math.floor(seconds / 3_600) });

@@ -35,7 +35,7 @@ test.each([
 });
 
 test.each([
-  [-5, '0 s ago'],
+  [-5, 'just now'],
   [4, '4 s ago'],
   [7_300, '2 h ago'],
   [90_000, '1 day ago'],

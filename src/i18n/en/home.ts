@@ -22,9 +22,10 @@ export const home = {
   stop: {
     title: 'Emergency stop',
     message:
-      'Switches the outputs of {{siteName}} off. Nothing can start them, by hand or by routine, until the stop is cleared.',
+      'Switches off the machines, heaters and lights at {{siteName}}. Nothing can start them, by hand or by routine, until the stop is cleared.',
     lifeSupportTitle: 'Life support',
     lifeSupportMessage: 'Stock or plants depend on {{names}}.',
+    choiceNote: 'Nothing stops until you press a red button.',
     everything: 'Stop everything',
     exceptLifeSupport: 'Stop all but life support',
     outcomeUnknown: 'The stop may not have gone through. Try again, or stop at the devices.',

@@ -2,6 +2,8 @@ import { t } from 'i18next';
 import type { ChartRange } from '../../app/charts';
 import { DAY_MS, formatTime, formatWeekday, getLocalDate, MINUTE_MS } from '../../format/time';
 
+/** Keeps the labels of a large, nearly constant value round. */
+const MIN_RELATIVE_STEP = 0.002;
 const MAX_VALUE_STEP_COUNT = 4;
 
 const TIME_STEPS_MS: Record<ChartRange, number> = {
@@ -20,7 +22,11 @@ export interface Tick {
 
 /** Round values, 1, 2 or 5 times a power of ten apart, that enclose `min` and `max`. */
 export function getValueTicks(min: number, max: number, minStep: number): number[] {
-  const roughStep = Math.max((max - min) / MAX_VALUE_STEP_COUNT, minStep);
+  const roughStep = Math.max(
+    (max - min) / MAX_VALUE_STEP_COUNT,
+    minStep,
+    Math.abs(max) * MIN_RELATIVE_STEP,
+  );
   const magnitude = 10 ** Math.floor(Math.log10(roughStep));
   const step = magnitude * ([1, 2, 5].find((factor) => factor * magnitude >= roughStep) ?? 10);
   const firstIndex = Math.floor(min / step);

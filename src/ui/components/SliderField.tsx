@@ -40,9 +40,9 @@ export function SliderField(props: SliderFieldProps): ReactNode {
             step={step}
             tapToSeek
             onValueChange={(number) => onChangeText(formatExactNumber(number))}
-            minimumTrackTintColor={colors.outputOn}
+            minimumTrackTintColor={colors.accent}
             maximumTrackTintColor={colors.border}
-            thumbTintColor={colors.outputOn}
+            thumbTintColor={colors.accent}
             style={styles.slider}
           />
         </View>

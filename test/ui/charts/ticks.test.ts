@@ -11,6 +11,10 @@ test('a constant value still gets an axis', () => {
   expect(getValueTicks(0, 0, 0.5)).toEqual([0, 0.5]);
 });
 
+test('a large constant value gets round ticks', () => {
+  expect(getValueTicks(104_500, 104_500, 0.5)).toEqual([104_500, 105_000]);
+});
+
 test('two to six value ticks enclose any values', () => {
   const valueArbitrary = fc.integer({ min: -1e7, max: 1e7 }).map((value) => value / 100);
   fc.assert(

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import type { Alert, AlertSeverity } from '../../../app/alerts';
-import { formatMoment } from '../../../format/time';
+import { formatMomentPhrase } from '../../../format/time';
 import type { IconName } from '../../components/Icon';
 
 export const SEVERITIES: AlertSeverity[] = ['critical', 'warning', 'info'];
@@ -17,7 +17,7 @@ export function formatResolution(
   timeZone: string,
 ): string | undefined {
   if (!resolvedAt || kind === 'routine_failed' || kind === 'routine_notification') return undefined;
-  return t(`alerts.resolved.${kind}`, { time: formatMoment(resolvedAt, timeZone) });
+  return t(`alerts.resolved.${kind}`, { moment: formatMomentPhrase(resolvedAt, timeZone) });
 }
 
 export function formatAcknowledgement({ acknowledgedAt, acknowledgedByName }: Alert): string {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { Device } from '../../../app/dashboard';
 import { getRemainingMin, type DeviceState } from '../../../app/deviceState';
 import { useSiteTime } from '../../../app/siteTime';
@@ -10,6 +10,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import type { ControlDevice } from '../../hooks/useDeviceControl';
 import { useNow } from '../../hooks/useNow';
+import { createStyles } from '../../theme/theme';
 import { EDGE_HEIGHT, radius, spacing } from '../../theme/tokens';
 import { OutputSwitch, useHasSwitch } from './OutputSwitch';
 import { useStateAppearance } from './stateAppearance';
@@ -27,6 +28,7 @@ function getRunProgress({ run }: Device, nowMs: number): number {
 }
 
 export function StateCard({ device, state, onControl }: StateCardProps): ReactNode {
+  const styles = useStyles();
   const { formatMoment } = useSiteTime();
   const nowMs = useNow(1_000);
   const hasSwitch = useHasSwitch(device);
@@ -37,7 +39,14 @@ export function StateCard({ device, state, onControl }: StateCardProps): ReactNo
   const detail = formatStateDetail(device, context);
 
   return (
-    <View testID="state-card" style={[styles.card, appearance.surfaceStyle]}>
+    <View
+      testID="state-card"
+      style={[
+        styles.card,
+        appearance.surfaceStyle,
+        appearance.surface === 'neutral' && styles.neutral,
+      ]}
+    >
       <View style={styles.row}>
         <Icon
           name={problem?.icon ?? getDeviceIcon(device)}
@@ -77,8 +86,10 @@ export function StateCard({ device, state, onControl }: StateCardProps): ReactNo
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   card: { gap: 10, padding: spacing.md, marginBottom: EDGE_HEIGHT, borderRadius: radius.tile },
   row: { flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: 48 },
+  // The light theme's tile colour is too close to the background that this card lies on.
+  neutral: { borderColor: colors.surface, backgroundColor: colors.surface },
   texts: { flex: 1 },
-});
+}));

@@ -20,7 +20,7 @@ export const entryTypeIcons: Record<EntryType, IconName> = {
 const actionIcons: Record<Command['action'], { icon: IconName; iconColor: ColorName }> = {
   on: { icon: 'power', iconColor: 'accent' },
   on_for: { icon: 'timer-outline', iconColor: 'accent' },
-  off: { icon: 'power-off', iconColor: 'textSecondary' },
+  off: { icon: 'power', iconColor: 'textSecondary' },
   estop: { icon: 'hand-back-right', iconColor: 'critical' },
   clear_estop: { icon: 'lock-open-variant-outline', iconColor: 'ok' },
 };

@@ -71,6 +71,7 @@ export const DeviceTile = memo(function DeviceTile(props: DeviceTileProps): Reac
           <View style={styles.trailing}>
             {mainReading && (
               <ReadingValue
+                isCompact
                 reading={mainReading}
                 color={mainReading.isStale ? secondaryColor : textColor}
               />

@@ -15,12 +15,7 @@ import { Screen } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
 import type { ScreenProps } from '../../navigation/stack';
 import { MemberSheet } from './MemberSheet';
-
-const roleIcons = {
-  owner: 'crown-outline',
-  operator: 'account-wrench-outline',
-  viewer: 'eye-outline',
-} as const;
+import { roleIcons } from './roleIcons';
 
 function MemberRow({ member, onPress }: { member: Membership; onPress: () => void }): ReactNode {
   const { t } = useTranslation();

@@ -5,6 +5,7 @@ import type { Role } from '../../../protocol/types';
 import { ListCard } from '../../components/Card';
 import { ChoiceRow } from '../../components/ListRow';
 import { SectionLabel } from '../../components/SectionLabel';
+import { roleIcons } from './roleIcons';
 
 const ASSIGNABLE_ROLES: AssignableRole[] = ['operator', 'viewer'];
 
@@ -23,6 +24,7 @@ export function RolePicker({ value, onChange, isDisabled }: RolePickerProps): Re
         {ASSIGNABLE_ROLES.map((role) => (
           <ChoiceRow
             key={role}
+            icon={roleIcons[role]}
             title={t(`members.roles.${role}`)}
             subtitle={t(`members.roleDescriptions.${role}`)}
             isSelected={role === value}

@@ -46,6 +46,7 @@ export function NotificationSettingsScreen(): ReactNode {
             {CHANNELS.map((channel) => (
               <SwitchRow
                 key={channel}
+                isAlignedWithTiles
                 icon={channelIcons[channel]}
                 title={t(`notifications.${channel}`)}
                 accessibleLabel={t('notifications.channelOf', {
