@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSiteStop } from '../../../app/commands';
 import { useIsOffline } from '../../../app/connectivity';
 import { useSite } from '../../../app/currentSite';
@@ -9,7 +9,7 @@ import type { Device } from '../../../app/dashboard';
 import { formatDeviceNames } from '../../../format/deviceNames';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import { isRefusal } from '../../../protocol/ApiError';
-import { Button } from '../../components/Button';
+import { BUTTON_FACE_HEIGHT } from '../../components/ButtonContent';
 import { ErrorText } from '../../components/ErrorText';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
@@ -18,6 +18,7 @@ import { spacing } from '../../theme/tokens';
 import { EmergencyStopButton } from '../devices/EmergencyStopButton';
 
 interface SiteStopSheetProps {
+  /** Empty when the dashboard failed to load, so that the site may have life support. */
   outputs: Device[];
   onClose: () => void;
 }
@@ -29,7 +30,8 @@ export function SiteStopSheet({ outputs, onClose }: SiteStopSheetProps): ReactNo
   const stop = useMutation({ mutationFn: useSiteStop().stopSite, onSuccess: onClose });
   const lifeSupportOutputs = outputs.filter((device) => device.isLifeSupport);
   const hasLifeSupport = lifeSupportOutputs.length > 0;
-  const canSpareLifeSupport = hasLifeSupport && lifeSupportOutputs.length < outputs.length;
+  const canSpareLifeSupport =
+    outputs.length === 0 || (hasLifeSupport && lifeSupportOutputs.length < outputs.length);
   const errorMessage = isRefusal(stop.error)
     ? getErrorMessage(stop.error)
     : t('home.stop.outcomeUnknown');
@@ -55,7 +57,12 @@ export function SiteStopSheet({ outputs, onClose }: SiteStopSheetProps): ReactNo
           {canSpareLifeSupport &&
             !isOffline &&
             renderStopButton(t('home.stop.exceptLifeSupport'), false)}
-          <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
+          {/* This covers Home's stop button, so a double tap neither cancels nor chooses a stop. */}
+          <View style={styles.note}>
+            <Text variant="caption" color="textSecondary" align="center">
+              {t('home.stop.choiceNote')}
+            </Text>
+          </View>
         </>
       }
     >
@@ -76,4 +83,7 @@ export function SiteStopSheet({ outputs, onClose }: SiteStopSheetProps): ReactNo
   );
 }
 
-const styles = StyleSheet.create({ message: { paddingHorizontal: spacing.xs } });
+const styles = StyleSheet.create({
+  message: { paddingHorizontal: spacing.xs },
+  note: { minHeight: BUTTON_FACE_HEIGHT, justifyContent: 'center' },
+});

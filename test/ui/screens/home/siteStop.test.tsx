@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
+import { createFakeApi } from '../../../support/api/createFakeApi';
 import {
   createDevice,
   createStoppedFields,
   createUnconfirmedCommand,
 } from '../../../support/api/deviceFixtures';
 import { pressControl, renderHome, waitForBodies } from '../../../support/deviceScreens';
+import { renderScreen } from '../../../support/render';
 
 const STOP_ROUTE = 'POST /sites/{id}/estop';
 const createFan = () =>
@@ -70,4 +72,20 @@ test('a stop can be sent again while its request stalls', async () => {
   await pressControl('Stop everything');
   await pressControl('Stop everything');
   expect(await waitForBodies(api, STOP_ROUTE, 2)).toHaveLength(2);
+});
+
+test('life support can be spared when the dashboard failed to load', async () => {
+  const api = createFakeApi();
+  api.refuse('GET /sites/{id}/dashboard', 500, 'internal_error');
+  await renderScreen('Tabs', { screen: 'Home' }, { api });
+  await pressControl('Emergency stop');
+  await pressControl('Stop all but life support');
+  expect(await waitForBodies(api, STOP_ROUTE)).toEqual([{ includeLifeSupport: false }]);
+});
+
+test('the sheet has no Cancel button for the second tap of a double tap to hit', async () => {
+  await renderHome();
+  await pressControl('Emergency stop');
+  await screen.findByText('Nothing stops until you press a red button.');
+  expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull();
 });
