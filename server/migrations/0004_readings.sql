@@ -1,13 +1,14 @@
 -- Up Migration
 
 -- No foreign key: a job erases the readings of a removed device. The key includes the value, so a
--- redelivered reading is stored once and two different readings may share a timestamp.
+-- redelivered reading is stored once and two different readings may share a timestamp. It has the
+-- time before the metric, so that a device writes to one index page and those pages stay cached.
 CREATE TABLE readings (
   device_id uuid NOT NULL,
   at timestamptz NOT NULL,
   value double precision NOT NULL,
   metric text COLLATE "C" NOT NULL,
-  PRIMARY KEY (device_id, metric, at, value)
+  PRIMARY KEY (device_id, at, metric, value)
 ) PARTITION BY RANGE (at);
 
 CREATE TABLE hourly_readings (

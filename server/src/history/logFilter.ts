@@ -20,7 +20,7 @@ export function matchEvents(
   return sql`${ownerColumn} = ${deviceId ?? siteId} AND ${timeColumn} >= ${start} AND ${timeColumn} < ${end}`;
 }
 
-/** One row per device and stored metric. Readings are indexed by these two, then by time. */
+/** One row per device and stored metric. */
 export function selectSeries({ siteId, deviceId }: LogFilter): RawBuilder<unknown> {
   return sql`
     SELECT device_id, metric, sequence_number, name AS device_name, heartbeat_sec, at AS latest_at

@@ -28,7 +28,8 @@ export async function listReadingEntries(
   const cursorEnd = cursor && new Date(cursor.at.getTime() + 1);
   const range = { ...filter, end: cursorEnd && cursorEnd < filter.end ? cursorEnd : filter.end };
   const isBeforeCursor = matchBeforeCursor('at', 'series.sequenceNumber', cursor);
-  const isCandidate = sql`${matchSeriesReadings(range)} AND ${isBeforeCursor}`;
+  // The bound on latest_at skips the index entries of other metrics when this one has stopped.
+  const isCandidate = sql`${matchSeriesReadings(range)} AND at <= latest_at AND ${isBeforeCursor}`;
   // The constant bound prunes partitions; the other ends the scan of an index page early.
   const isRecent = sql`
     at >= ${addDays(range.end, -RECENT_DAYS)}
