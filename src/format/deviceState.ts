@@ -87,10 +87,10 @@ export function formatTileDetail(
   const { state, formatMoment } = context;
   const isConnectionShown = ['cached', 'pending', 'offline', 'fault', 'online'].includes(state);
   const connection = !isConnectionShown && t(`devices.status.${device.status}`);
-  if (state === 'stop_unconfirmed') return t('devices.mayBeRunning');
+  if (state === 'stop_unconfirmed') return joinDetails(t('devices.mayBeRunning'), ...readings);
   if (state === 'stopped' && device.emergencyStop) {
     const time = formatMoment(device.emergencyStop.at);
-    return joinDetails(connection, t('devices.stoppedAtShort', { time }));
+    return joinDetails(connection, t('devices.stoppedAtShort', { time }), ...readings);
   }
   const isOnUnstated = ['no_answer', 'offline', 'fault', 'locked_out'].includes(state);
   const output =

@@ -22,8 +22,8 @@ test.each([
   [/^Offline since /, /^May be on/, { ...running, status: 'offline' }],
   ['Fault', '0.0 A', { status: 'fault', fault: 'overcurrent' }],
   ['Locked out', 'Online · 0.0 A', { lockout: LOCKOUT }],
-  ['Emergency stopped', /^Online · stopped /, createStoppedFields()],
-  ['Stop not confirmed', 'May be running', createStoppedFields({ isConfirmed: false })],
+  ['Emergency stopped', /^Online · stopped .+ · 0\.0 A$/, createStoppedFields()],
+  ['Stop not confirmed', 'May be running · 0.0 A', createStoppedFields({ isConfirmed: false })],
 ])('a tile says %s and %s', async (stateText, detailText, fields) => {
   await renderHome({ devices: [createDevice(fields)] });
   const tile = await findTile();
