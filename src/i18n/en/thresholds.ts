@@ -22,7 +22,8 @@ export const thresholds = {
   severity: 'Severity',
   severityHint: {
     warning: 'Raises a warning. Nothing is switched.',
-    critical: 'Raises a critical alert. Devices it switches off stay locked out until it resolves.',
+    critical:
+      'Raises a critical alert. Devices it switches off stay locked out until it resolves, and do not restart by themselves.',
   },
   targets: { min: 'Switch off when too low', max: 'Switch off when too high' },
   noOutputs: 'Nothing in {{zoneName}} can be switched.',
