@@ -73,7 +73,7 @@ test("an imperial home lights up at sunset, heats at night and exports last mont
   });
 
   await test.step('the lamp comes on at sunset', async () => {
-    await expect(getRunSummary(page, 'Lights at sunset')).toContainText('Next 20:23');
+    await expect(getRunSummary(page, 'Lights at sunset')).toContainText('Next run 20:23');
     await advanceClockTo(devConsole, '2026-05-31T20:20:00-06:00');
     expect(await listRunningNames(devConsole)).toEqual([]);
     await devConsole.advanceHeartbeats(10);

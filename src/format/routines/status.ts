@@ -59,7 +59,7 @@ export function getRoutineStatus(context: RoutineContext, routine: Routine): Rou
   return isClockTrigger(routine.trigger) ? null : describeWait(context, routine);
 }
 
-/** "Next 20:23" for today, otherwise "Next tomorrow at 05:41" or "Next 3 Sep at 05:41". */
+/** "Next run 20:23" for today, otherwise such as "Next run tomorrow at 05:41". */
 export function describeNextRun(context: RoutineContext, at: string, nowMs: number): string {
   const { time } = context;
   const isToday = time.formatDay(at) === time.formatDay(nowMs);

@@ -11,7 +11,7 @@ export const routines = {
   emptyViewerMessage: 'Routines that an Owner or Operator sets up will show here.',
   neverRan: "Hasn't run yet",
   off: 'Off',
-  nextRun: 'Next {{time}}',
+  nextRun: 'Next run {{time}}',
   pausedUntil: 'Paused until {{time}}',
   dayAndTime: '{{day}} at {{time}}',
   removedDevice: 'Removed device',

@@ -37,7 +37,7 @@ export function Screen({ title, subtitle, actions, ...bodyProps }: ScreenProps):
           />
         )}
         <View style={[styles.titles, isFirstScreen && styles.leadingTitles]}>
-          <Text role="heading" variant="title" numberOfLines={1}>
+          <Text role="heading" variant="title" numberOfLines={2}>
             {title}
           </Text>
           {subtitle ? (

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { spacing } from '../theme/tokens';
 import { Text } from './Text';
 
 /** The negative bottom margin draws it closer to the next card in a column with 12 dp gaps. */
@@ -12,4 +11,4 @@ export function SectionLabel({ children }: { children: string }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ label: { marginHorizontal: spacing.xs, marginBottom: -6 } });
+const styles = StyleSheet.create({ label: { marginBottom: -6 } });

@@ -43,9 +43,9 @@ describe('getRoutineStatus', () => {
 
 describe('describeNextRun', () => {
   test.each([
-    ['2026-09-10T18:23:00Z', 'Next 20:23'],
-    ['2026-09-11T03:41:00Z', 'Next tomorrow at 05:41'],
-    ['2026-09-12T10:00:00Z', 'Next 12 Sep at 12:00'],
+    ['2026-09-10T18:23:00Z', 'Next run 20:23'],
+    ['2026-09-11T03:41:00Z', 'Next run tomorrow at 05:41'],
+    ['2026-09-12T10:00:00Z', 'Next run 12 Sep at 12:00'],
   ])('names the day unless it is today: %s is "%s"', (at, expectedText) => {
     expect(describeNextRun(context, at, nowMs)).toBe(expectedText);
   });

@@ -9,6 +9,8 @@ import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
+import { DetailRow } from '../../screens/routines/DetailRow';
+import { NEXT_RUN_ICON } from '../../screens/routines/statusIcons';
 import { ReplayChart } from './ReplayChart';
 
 interface PreviewProps {
@@ -34,9 +36,11 @@ function NextRunsCard({
         {t(isInactive ? 'routines.preview.inactiveRuns' : 'routines.preview.nextRuns')}
       </Text>
       {nextRuns.map((at) => (
-        <Text key={at} color="textSecondary">
-          {capitalize(formatDayAndTime(context, at))}
-        </Text>
+        <DetailRow
+          key={at}
+          icon={NEXT_RUN_ICON}
+          title={capitalize(formatDayAndTime(context, at))}
+        />
       ))}
       {note ? (
         <Text variant="caption" color="textSecondary">

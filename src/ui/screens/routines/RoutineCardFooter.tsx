@@ -13,8 +13,9 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useNow } from '../../hooks/useNow';
 import { spacing } from '../../theme/tokens';
-import { getRunIcon, statusIcons, type StatusIcon } from './statusIcons';
+import { getRunIcon, NEXT_RUN_ICON, statusIcons, type StatusIcon } from './statusIcons';
 
+const DISABLED_ICON: StatusIcon = { name: 'pause-circle', color: 'textSecondary' };
 const NO_RUN_ICON: StatusIcon = { name: 'circle-outline', color: 'textSecondary' };
 
 /** The last run, and the next one or what the routine waits for. Opens the run log. */
@@ -29,8 +30,10 @@ export function RoutineCardFooter({ routine }: { routine: Routine }): ReactNode 
   const scheduleText = routine.enabled
     ? nextRunAt && describeNextRun(context, nextRunAt, nowMs)
     : t('routines.off');
-  const nextRunText = status ? null : scheduleText;
-  const summary = joinDetails(lastRunText, nextRunText, status?.text);
+  const scheduleIcon = routine.enabled ? NEXT_RUN_ICON : DISABLED_ICON;
+  const statusText = status?.text ?? scheduleText;
+  const statusIcon = status ? statusIcons[status.type] : scheduleIcon;
+  const summary = joinDetails(lastRunText, statusText);
 
   return (
     <Touchable
@@ -44,20 +47,15 @@ export function RoutineCardFooter({ routine }: { routine: Routine }): ReactNode 
           <Text variant="caption" style={styles.text}>
             {attachUnits(lastRunText)}
           </Text>
-          {nextRunText ? (
-            <Text variant="caption" color="textSecondary" align="right" style={styles.nextRun}>
-              {nextRunText}
-            </Text>
-          ) : null}
         </View>
-        {status && (
+        {statusText ? (
           <View style={styles.line}>
-            <Icon {...statusIcons[status.type]} size={18} />
-            <Text variant="caption" color={statusIcons[status.type].color} style={styles.text}>
-              {status.text}
+            <Icon {...statusIcon} size={18} />
+            <Text variant="caption" color={statusIcon.color} style={styles.text}>
+              {statusText}
             </Text>
           </View>
-        )}
+        ) : null}
       </View>
       <Icon name="chevron-right" size={18} color="textSecondary" />
     </Touchable>
@@ -69,5 +67,4 @@ const styles = StyleSheet.create({
   lines: { flex: 1, gap: 6 },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   text: { flex: 1 },
-  nextRun: { maxWidth: '35%' },
 });

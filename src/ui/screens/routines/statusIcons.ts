@@ -30,3 +30,5 @@ export const statusIcons: Record<Status, StatusIcon> = {
 export function getRunIcon({ result }: RoutineRun): StatusIcon {
   return statusIcons[result ?? 'running'];
 }
+
+export const NEXT_RUN_ICON: StatusIcon = { name: 'clock-outline', color: 'textSecondary' };

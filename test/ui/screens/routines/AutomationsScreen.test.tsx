@@ -43,7 +43,7 @@ test('shows the last result with its reason, and the next run', async () => {
   const lastRun = createSkippedRun();
   await openList({ trigger: morningTrigger, lastRun, nextRunAt: getTimeFromNow(90) });
   expect(screen.getByText(/^Skipped \w+ at \d\d:\d\d: 8 mm of rain due$/)).toBeOnTheScreen();
-  expect(screen.getByText(/^Next \d\d:\d\d$/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Next run \d\d:\d\d$/)).toBeOnTheScreen();
 });
 
 test('says why a routine was switched off', async () => {
