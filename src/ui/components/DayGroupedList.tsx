@@ -50,6 +50,8 @@ export function DayGroupedList<Item extends { id: string; at: string }>(
   return (
     <FlashList
       data={rows}
+      // Lets a hardware keyboard scroll rows that have no controls.
+      tabIndex={0}
       keyExtractor={({ item }) => item.id}
       renderItem={({ item: row }) => (
         <>
