@@ -37,7 +37,7 @@ export const members = {
   handedOver: '{{name}} is now the Owner',
   invitedTitle: "You're invited",
   welcomeTitle: 'Welcome to Steading',
-  welcomeMessage: 'Join a site to see its devices and hear its alerts.',
+  welcomeMessage: 'Join a site to see its devices and alerts.',
   invitedAs: '{{inviter}} invited you as {{role}}',
   invitedByFormerMember: 'You were invited as {{role}}',
   accept: 'Join',

@@ -26,7 +26,7 @@ const useStyles = createStyles((colors) => ({
     alignSelf: 'center',
     alignItems: 'center',
     gap: spacing.xs,
-    marginVertical: spacing.sm,
+    marginVertical: spacing.lg,
     padding: spacing.md,
     borderRadius: radius.tile,
     borderBottomWidth: EDGE_HEIGHT,
