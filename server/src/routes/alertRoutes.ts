@@ -9,7 +9,7 @@ import { alertSchema, alertSeveritySchema, alertSummarySchema } from '../alerts/
 import { runTransaction } from '../database/database.js';
 import { pageQuerySchema } from '../http/pagination.js';
 import { createListSchema, idSchema } from '../http/schemas.js';
-import { resolveAcknowledgedDryRunAlert } from '../safety/thresholdHooks.js';
+import { resolveAcknowledgedDryRunAlert } from '../safety/thresholdRecovery.js';
 import { defineRoute } from './defineRoute.js';
 
 export const alertRoutes = [

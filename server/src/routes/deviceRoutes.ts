@@ -16,7 +16,7 @@ import { updateDevice } from '../devices/updateDevice.js';
 import { limitFailedAttempts, type RateLimit } from '../http/rateLimit.js';
 import { createListSchema } from '../http/schemas.js';
 import { removeDevices } from '../operations/removeDevices.js';
-import { removeCrossZoneTargets } from '../safety/thresholdHooks.js';
+import { removeCrossZoneTargets } from '../safety/crossZoneTargets.js';
 import { defineRoute } from './defineRoute.js';
 
 const FAILED_CLAIM_LIMIT: RateLimit = { name: 'failed_claims', maxCount: 20, windowSec: 15 * 60 };

@@ -18,7 +18,22 @@ export async function resolveRecoveredBreaches(database: Database, now: Date): P
   );
 }
 
-export async function closeRecoveredBreaches(
+/** Called after an acknowledgement, so that a pump that ran dry can be started at once. */
+export async function resolveAcknowledgedDryRunAlert(
+  transaction: Transaction,
+  alertId: string,
+  now: Date,
+): Promise<void> {
+  const breach = await transaction
+    .selectFrom('thresholdBreaches')
+    .innerJoin('thresholds', 'thresholds.id', 'thresholdId')
+    .select('deviceId')
+    .where('alertId', '=', alertId)
+    .executeTakeFirst();
+  if (breach) await closeRecoveredBreaches(transaction, [breach.deviceId], now);
+}
+
+async function closeRecoveredBreaches(
   transaction: Transaction,
   deviceIds: string[],
   now: Date,

@@ -2,22 +2,6 @@ import { sql } from 'kysely';
 import { setLockouts } from '../commands/lockouts.js';
 import type { Transaction } from '../database/database.js';
 import { getLockouts } from './thresholdBreaches.js';
-import { closeRecoveredBreaches } from './thresholdRecovery.js';
-
-/** Called after an acknowledgement, so that a pump that ran dry can be started at once. */
-export async function resolveAcknowledgedDryRunAlert(
-  transaction: Transaction,
-  alertId: string,
-  now: Date,
-): Promise<void> {
-  const breach = await transaction
-    .selectFrom('thresholdBreaches')
-    .innerJoin('thresholds', 'thresholds.id', 'thresholdId')
-    .select('deviceId')
-    .where('alertId', '=', alertId)
-    .executeTakeFirst();
-  if (breach) await closeRecoveredBreaches(transaction, [breach.deviceId], now);
-}
 
 /** Called after the device moved to another zone. The lockouts of the removed links go too. */
 export async function removeCrossZoneTargets(
