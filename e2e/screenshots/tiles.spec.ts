@@ -69,6 +69,8 @@ test('every state of a tile and of Device Detail', async ({
   await capture('detail-cached');
   await goBack(page);
   await context.setOffline(false);
+  // A tap that is retried while the layout moves would scroll the tab pager sideways.
+  await expect(page.getByText("You're offline")).toHaveCount(0);
 
   await getSwitch(page, devices.noAnswer.name).tap();
   await expect.poll(() => devConsole.listReceivedActions(devices.noAnswer)).toEqual(['on']);
@@ -77,7 +79,6 @@ test('every state of a tile and of Device Detail', async ({
   await getSwitch(page, devices.sending.name).tap();
   await expect(page.getByText('No answer from Grain auger')).toBeHidden();
 
-  await getTile(page, devices.timedRun).scrollIntoViewIfNeeded();
   await capture('first-rows', 'Sending…', { includeNarrow: true });
   await getTile(page, devices.stopUnconfirmed).scrollIntoViewIfNeeded();
   await capture('last-rows', 'Not connected yet');
