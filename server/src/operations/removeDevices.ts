@@ -5,13 +5,19 @@ import { lockOutputs, type DeviceOutput } from '../commands/outputQueries.js';
 import type { Transaction } from '../database/database.js';
 import { enqueueJobs } from '../database/jobQueue.js';
 import { matchAny } from '../database/sqlFragments.js';
+import { Problem } from '../http/problem.js';
 import { detachDevicesFromRoutines, interruptSequences } from '../routines/routineHooks.js';
+
+export interface RemovalContext {
+  now: Date;
+  isBrokerConnected: () => boolean;
+}
 
 /** Stops the devices that may be running, takes them out of routines, and erases their data. */
 export async function removeDevices(
   transaction: Transaction,
   deviceIds: string[],
-  now: Date,
+  { now, isBrokerConnected }: RemovalContext,
 ): Promise<void> {
   if (deviceIds.length === 0) return;
   await interruptSequences(transaction, deviceIds, now);
@@ -22,6 +28,8 @@ export async function removeDevices(
   const running = outputs
     .filter(canBeRunning)
     .sort((first, second) => Number(first.kind === 'valve') - Number(second.kind === 'valve'));
+  // The stop would be lost, and nobody could send another to a removed device.
+  if (running.length > 0 && !isBrokerConnected()) throw new Problem('broker_unavailable');
   await issueFailSafeStops(
     transaction,
     running.map(({ deviceId }) => deviceId),

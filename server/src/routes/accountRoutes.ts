@@ -42,7 +42,7 @@ export const accountRoutes = [
     path: '/account/delete',
     access: 'signed_in',
     response: { status: 202 },
-    handle: ({ caller, now }, { database }) =>
+    handle: ({ caller, now }, { database, isBrokerConnected }) =>
       runTransaction(database, async (transaction) => {
         const ownedSites = await lockOwnedSites(transaction, caller.userId);
         const sharedSites = ownedSites.filter(({ memberCount }) => memberCount > 1);
@@ -50,7 +50,8 @@ export const accountRoutes = [
           const sites = sharedSites.map(({ id, name }) => ({ id, name }));
           throw new Problem('account_owns_shared_sites', { params: { sites } });
         }
-        for (const site of ownedSites) await removeSite(transaction, site.id, now);
+        for (const site of ownedSites)
+          await removeSite(transaction, site.id, { now, isBrokerConnected });
         await closeAccount(transaction, caller, now);
       }),
   }),

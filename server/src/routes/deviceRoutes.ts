@@ -116,7 +116,9 @@ export const deviceRoutes = [
     path: '/devices/:id',
     access: { role: 'owner', resource: 'devices' },
     response: { status: 204 },
-    handle: ({ id, now }, { database }) =>
-      runTransaction(database, (transaction) => removeDevices(transaction, [id], now)),
+    handle: ({ id, now }, { database, isBrokerConnected }) =>
+      runTransaction(database, (transaction) =>
+        removeDevices(transaction, [id], { now, isBrokerConnected }),
+      ),
   }),
 ];

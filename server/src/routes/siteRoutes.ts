@@ -75,10 +75,10 @@ export const siteRoutes = [
     path: '/sites/:id',
     access: { role: 'owner', resource: 'sites' },
     response: { status: 204 },
-    handle: ({ site, caller, now }, { database }) =>
+    handle: ({ site, caller, now }, { database, isBrokerConnected }) =>
       runTransaction(database, async (transaction) => {
         await lockSiteAsOwner(transaction, { siteId: site.id, userId: caller.userId });
-        await removeSite(transaction, site.id, now);
+        await removeSite(transaction, site.id, { now, isBrokerConnected });
       }),
   }),
 ];

@@ -4,7 +4,7 @@ import { createFarm } from '../support/testFarm.js';
 
 async function removeDevice(server, farm, { id }) {
   await farm.owner.api.delete(`/devices/${id}`).expect(204);
-  await server.settle();
+  await server.waitUntilIdle();
 }
 
 test('a running device is switched off', async ({ server, farm }) => {
@@ -39,4 +39,16 @@ test('removing the last latched device resolves the site stop alert', async ({ s
   expect(await farm.listAlerts()).toMatchObject([
     { kind: 'estop', resolvedAt: expect.any(String) },
   ]);
+});
+
+test('a running device is not removed while its stop cannot be sent', async ({ server, farm }) => {
+  const pump = await farm.addDevice();
+  await farm.sendCommand(pump, { action: 'on' });
+  await server.stopBroker();
+  await expect.poll(() => server.getDependencies().isBrokerConnected()).toBe(false);
+
+  const response = await farm.owner.api.delete(`/devices/${pump.id}`);
+
+  expect(response.body.code).toBe('broker_unavailable');
+  await server.startBroker();
 });
