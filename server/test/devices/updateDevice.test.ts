@@ -19,14 +19,14 @@ test('a changed setting is unconfirmed until the device echoes it', async ({ ser
   const response = await updateDevice(farm, pump, { failSafe: 'hold' });
   expect(response.body.isConfigConfirmed).toBe(false);
 
-  await server.settle();
+  await server.waitUntilIdle();
   expect((await farm.getDevice(pump)).isConfigConfirmed).toBe(true);
 });
 
 test('a device that connects later receives the retained settings', async ({ server, farm }) => {
   const pump = await farm.claimDevice();
   await updateDevice(farm, pump, { failSafe: 'hold', heartbeatSec: 30, maxRunDurationMin: 90 });
-  await server.settle();
+  await server.waitUntilIdle();
 
   const simulator = await server.connectDevice(pump.serial);
 

@@ -48,7 +48,7 @@ export const test = baseTest.extend({
         simulators.push(simulator);
         return simulator;
       },
-      async settle() {
+      async waitUntilIdle() {
         const pendingDevices = stack.database
           .selectFrom('deviceLiveness')
           .select('deviceId')

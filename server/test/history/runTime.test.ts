@@ -51,7 +51,7 @@ test('a pump that switches off without its network counts until its last message
   await server.advanceClock(60);
 
   server.clock.advance(600);
-  await server.settle();
+  await server.waitUntilIdle();
 
   expect((await getRunTime(farm, pump)).last24HoursSec).toBe(60);
 });

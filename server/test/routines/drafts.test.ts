@@ -18,7 +18,7 @@ test('Test now runs the actions of an unsaved draft', async ({ server, farm, rou
     name: 'Draft',
     actions: [createCommand(pump, 'on_for', 5)],
   }).expect(202);
-  await server.settle();
+  await server.waitUntilIdle();
 
   expect(response.body).toMatchObject({ result: null, actions: [{ status: 'running' }] });
   expect(await routines.getRun(response.body)).toMatchObject({ source: 'test', result: 'ok' });

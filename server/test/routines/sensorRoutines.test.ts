@@ -76,7 +76,7 @@ test('every reading of one timestamp reaches the trigger', async ({ server, rout
   await Promise.all(
     [22, 30, 21, 31].map((value) => probe.simulator.publishTelemetry({ soil_moisture: value })),
   );
-  await server.settle();
+  await server.waitUntilIdle();
 
   expect((await routines.listRuns(routine)).map(({ trigger }) => trigger.value)).toEqual([22, 21]);
 });

@@ -84,7 +84,7 @@ test.for([
     const run = await orchard.start();
 
     await interrupt(farm, orchard);
-    await server.settle();
+    await server.waitUntilIdle();
 
     expect(await listLaterCommands(orchard)).toEqual(commands);
     expect(await routines.getRun(run)).toMatchObject({
@@ -122,7 +122,7 @@ test.for(['north', 'pump'])(
     const run = await orchard.start();
 
     await farm.owner.api.delete(`/devices/${orchard[key].id}`).expect(204);
-    await server.settle();
+    await server.waitUntilIdle();
     await server.advanceClock(15);
 
     expect(orchard.listRunning()).toEqual([]);

@@ -104,7 +104,7 @@ test('the maximum run of a valve shortens the run of the pump', async ({
     .patch(`/devices/${orchard.north.id}`)
     .send({ maxRunDurationMin: 2 })
     .expect(200);
-  await server.settle();
+  await server.waitUntilIdle();
 
   const run = await orchard.start();
 

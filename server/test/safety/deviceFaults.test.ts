@@ -5,7 +5,7 @@ import { createMessage } from '../support/telemetry.js';
 
 async function reportFault(server, device, fault) {
   await device.simulator.setFault(fault);
-  await server.settle();
+  await server.waitUntilIdle();
 }
 
 test('a fault sets the status and raises a critical alert', async ({ server, farm }) => {

@@ -59,7 +59,7 @@ test('an alert acknowledged while the pump runs resolves once it is off', async 
   expect((await acknowledgeNewestAlert(farm)).resolvedAt).toBeNull();
 
   await pump.simulator.switchLocally('off');
-  await server.settle();
+  await server.waitUntilIdle();
 
   expect(await listOpenAlerts(farm, 'threshold')).toEqual([]);
 });
@@ -120,7 +120,7 @@ describe('the normal end of a run', () => {
       // A few round trips, in which an unhindered reading would be stored.
       for (let count = 0; count < 10; count++) await farm.getDevice(pump);
     });
-    await server.settle();
+    await server.waitUntilIdle();
 
     expect(await farm.listAlerts()).toEqual([]);
   });

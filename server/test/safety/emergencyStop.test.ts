@@ -4,7 +4,7 @@ import { IGNORING_COMMANDS } from '../support/testFarm.js';
 
 async function pressStop(server, farm, device) {
   await farm.viewer.api.post(`/devices/${device.id}/estop`).expect(202);
-  await server.settle();
+  await server.waitUntilIdle();
 }
 
 async function pressSiteStop(server, farm, body) {
@@ -12,7 +12,7 @@ async function pressSiteStop(server, farm, body) {
     .post(`/sites/${farm.site.id}/estop`)
     .send(body)
     .expect(202);
-  await server.settle();
+  await server.waitUntilIdle();
   return response.body.items;
 }
 
@@ -102,7 +102,7 @@ describe('a lost stop', () => {
     await server.advanceClock(60);
 
     await pump.simulator.reconnect();
-    await server.settle();
+    await server.waitUntilIdle();
 
     expect(await farm.listCommands(pump)).toMatchObject([
       { action: 'estop', status: 'timeout' },
@@ -193,7 +193,7 @@ describe('site stop', () => {
     expect(await listStopAlerts(farm)).toMatchObject([{ deviceId: null, resolvedAt: null }]);
 
     await farm.operator.api.post(`/sites/${farm.site.id}/clear-estop`).expect(202);
-    await server.settle();
+    await server.waitUntilIdle();
     expect(await listStopAlerts(farm)).toMatchObject([{ resolvedAt: expect.any(String) }]);
   });
 });

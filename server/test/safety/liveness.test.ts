@@ -77,7 +77,7 @@ test('time without the broker does not count as missed heartbeats', async ({ ser
 
   await server.startBroker();
   await expect.poll(() => server.getDependencies().isBrokerConnected()).toBe(true);
-  await server.settle();
+  await server.waitUntilIdle();
 
   expect(await farm.listAlerts()).toEqual([]);
 });

@@ -39,7 +39,7 @@ test('deleting the threshold resolves the warning', async ({ server, farm }) => 
   await reportForMinutes(server, sensor, BROKEN_PROBE, 13);
 
   await farm.operator.api.delete(`/thresholds/${threshold.id}`).expect(204);
-  await server.settle();
+  await server.waitUntilIdle();
 
   expect(await farm.listAlerts()).toMatchObject([{ resolvedAt: expect.any(String) }]);
 });

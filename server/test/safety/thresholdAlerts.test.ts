@@ -50,7 +50,7 @@ test('102 readings over the limit give one alert, one off and one push per membe
     server.clock.advance(0.1);
     await ingestPayloads(server, sensor, [createPayload(37)]);
   }
-  await server.settle();
+  await server.waitUntilIdle();
 
   expect(await farm.listAlerts()).toHaveLength(1);
   expect(await listFailSafeCommands(farm, heater)).toHaveLength(1);

@@ -27,14 +27,14 @@ export function ingestPayloads(server, device, payloads, fields) {
   return processBatch(server, messages);
 }
 
-/** Ingests `readings` now and again after each of `minuteCount` minutes, then settles. */
+/** Ingests `readings` now and again after each of `minuteCount` minutes, then waits until the server is idle. */
 export async function reportForMinutes(server, device, readings, minuteCount) {
   await ingestPayloads(server, device, [{ readings }]);
   for (let minute = 0; minute < minuteCount; minute++) {
     server.clock.advance(60);
     await ingestPayloads(server, device, [{ readings }]);
   }
-  await server.settle();
+  await server.waitUntilIdle();
 }
 
 export function listStoredReadings(server) {

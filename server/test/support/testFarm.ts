@@ -76,7 +76,7 @@ export async function createFarm(server, { emailDomain = 'example.com', ...siteF
   async function addDevice({ simulatorOptions, ...fields } = {}) {
     const device = await claimDevice(fields);
     const simulator = await server.connectDevice(device.serial, simulatorOptions);
-    await server.settle();
+    await server.waitUntilIdle();
     return { ...device, simulator };
   }
 
@@ -104,13 +104,13 @@ export async function createFarm(server, { emailDomain = 'example.com', ...siteF
     /** Sends a command as the Operator, and lets the device answer. */
     async sendCommand({ id }, body) {
       const response = await members.operator.api.post(`/devices/${id}/commands`).send(body);
-      await server.settle();
+      await server.waitUntilIdle();
       return response;
     },
 
     async publishReadings({ simulator }, readings) {
       await simulator.publishTelemetry(readings);
-      await server.settle();
+      await server.waitUntilIdle();
     },
   };
 }

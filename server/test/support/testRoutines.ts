@@ -30,7 +30,7 @@ export const listActions = ({ simulator }) =>
 export async function feedMoisture(server, probe, value) {
   probe.simulator.forceReading('soil_moisture', value);
   await probe.simulator.tick();
-  await server.settle();
+  await server.waitUntilIdle();
 }
 
 export function createRoutineClient(server, farm) {
@@ -42,7 +42,7 @@ export function createRoutineClient(server, farm) {
     });
   async function settleAfter(request, status) {
     const { body } = await request.expect(status);
-    await server.settle();
+    await server.waitUntilIdle();
     return body;
   }
   return {

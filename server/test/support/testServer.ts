@@ -16,7 +16,7 @@ import { createMailer } from '../../src/mail/mailer.js';
 import { startServer } from '../../src/server.js';
 import { createTestDatabase } from './testDatabase.js';
 
-const MAX_SETTLE_ROUNDS = 20;
+const MAX_ROUND_COUNT = 20;
 const ROUND_TRIP_TURNS = 50;
 
 /**
@@ -57,7 +57,7 @@ export async function startTestServer({ startTime, serviceOverrides }) {
       trustedProxies: [],
     });
     await server.waitUntilActive();
-    await settle();
+    await waitUntilIdle();
   }
 
   async function stop() {
@@ -69,8 +69,8 @@ export async function startTestServer({ startTime, serviceOverrides }) {
     database.selectFrom('commands').select('status').orderBy('sequenceNumber').execute();
 
   /** Alternates ingestion and scheduler passes until a round changes no command. */
-  async function settle() {
-    for (let round = 0; server && round < MAX_SETTLE_ROUNDS; round++) {
+  async function waitUntilIdle() {
+    for (let round = 0; server && round < MAX_ROUND_COUNT; round++) {
       const statusesBefore = await getCommandStatuses();
       await waitForMessages();
       await server.runSchedulerPass();
@@ -98,7 +98,7 @@ export async function startTestServer({ startTime, serviceOverrides }) {
     getDependencies: () => server.dependencies,
     start,
     stop,
-    settle,
+    waitUntilIdle,
 
     /** A supertest agent; without `token` it sends no Authorization header. */
     createClient(token) {
@@ -136,15 +136,15 @@ export async function startTestServer({ startTime, serviceOverrides }) {
       const body = typeof payload === 'string' ? payload : JSON.stringify(payload);
       await client.publishAsync(`devices/${serial}/${channel}`, body, { qos: 1, ...options });
       await client.endAsync();
-      await settle();
+      await waitUntilIdle();
     },
 
-    /** Moves the clock in steps of `stepSec`; after each, devices report and the server settles. */
+    /** Moves the clock in steps of `stepSec`; after each, devices report and the server catches up. */
     async advanceClock(seconds, stepSec = 60) {
       for (let remainingSec = seconds; remainingSec > 0; remainingSec -= stepSec) {
         clock.advance(Math.min(stepSec, remainingSec));
         await Promise.all(simulatedDevices.map((device) => device.tick()));
-        await settle();
+        await waitUntilIdle();
       }
     },
 

@@ -29,9 +29,9 @@ function createWeatherStandIn() {
 
 export async function setForecast(server, weather, changes) {
   Object.assign(weather, changes);
-  await server.settle();
+  await server.waitUntilIdle();
   await refreshAllForecasts(server.getDependencies(), server.clock.now());
-  await server.settle();
+  await server.waitUntilIdle();
 }
 
 /** Adds `weather`, the server's forecast source. Name it before `farm` and `routines`. */

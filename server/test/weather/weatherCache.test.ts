@@ -9,7 +9,7 @@ test('a forecast is fetched for a new site, and then once an hour', async ({
   weather,
   farm,
 }) => {
-  await server.settle();
+  await server.waitUntilIdle();
   await server.advanceClock(3599, 1800);
   expect(weather.locations).toEqual([{ lat: farm.site.lat, lon: farm.site.lon }]);
 
@@ -18,10 +18,10 @@ test('a forecast is fetched for a new site, and then once an hour', async ({
 });
 
 test('a site that moves gets a forecast at once', async ({ server, weather, farm }) => {
-  await server.settle();
+  await server.waitUntilIdle();
 
   await farm.owner.api.patch(`/sites/${farm.site.id}`).send({ lat: 48.1, lon: 11.6 }).expect(200);
-  await server.settle();
+  await server.waitUntilIdle();
 
   expect(weather.locations.at(-1)).toEqual({ lat: 48.1, lon: 11.6 });
 });

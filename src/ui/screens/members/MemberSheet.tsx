@@ -30,7 +30,7 @@ export function MemberSheet({ member, onClose }: MemberSheetProps): ReactNode {
   const isDisabled = isOffline || change.isPending;
   const removal = isActive ? 'remove' : 'revoke';
 
-  async function resend(): Promise<void> {
+  async function resendAndClose(): Promise<void> {
     await resendInvite(member.id);
     showToast(t('members.inviteSent', { email: member.inviteEmail }));
     onClose();
@@ -70,7 +70,7 @@ export function MemberSheet({ member, onClose }: MemberSheetProps): ReactNode {
           tone="action"
           title={t(isActive ? 'members.handOver' : 'members.resend')}
           isDisabled={isDisabled}
-          onPress={() => (isActive ? setConfirmation('handOver') : change.mutate(resend))}
+          onPress={() => (isActive ? setConfirmation('handOver') : change.mutate(resendAndClose))}
         />
         <ListRow
           icon="account-remove-outline"
