@@ -2,9 +2,12 @@ import { setImmediate as yieldToEventLoop, setTimeout as sleep } from 'node:time
 import { isTransientDatabaseError } from '../database/errors.js';
 import type { Dependencies } from '../dependencies.js';
 import type { DeviceMessage } from '../mqtt/connection.js';
+import { MAX_PENDING_MESSAGE_COUNT } from '../mqtt/manualAcknowledgement.js';
 import { createTokenBuckets, type TokenBucketLimit } from './tokenBuckets.js';
 
 const MAX_MESSAGE_BYTES = 16 * 1024;
+/** Leaves room for the next batch to be received while this one commits. */
+const MAX_BATCH_SIZE = MAX_PENDING_MESSAGE_COUNT / 2;
 const RETRY_DELAY_MS = 500;
 const BACKLOG_MESSAGE_COUNT = 1000;
 const BACKLOG_BATCH_DURATION_MS = 2000;
@@ -44,9 +47,9 @@ export function createMessageQueue(
   { clock, logger, metrics }: Pick<Dependencies, 'clock' | 'logger' | 'metrics'>,
 ): MessageQueue {
   const rateLimiter = createTokenBuckets(deviceRateLimit);
-  let entries: QueueEntry[] = [];
+  const entries: QueueEntry[] = [];
   let draining: Promise<void> | null = null;
-  let waiters: (() => void)[] = [];
+  const waiters: (() => void)[] = [];
   let batchStartedMs: number | null = null;
   let backlogStartedMs: number | null = null;
   let isStopped = false;
@@ -61,10 +64,8 @@ export function createMessageQueue(
     // Lets the rest of the socket's current chunk join the first batch.
     await yieldToEventLoop();
     while (entries.length > 0 && !isStopped) {
-      const batch = entries;
-      const batchWaiters = waiters;
-      entries = [];
-      waiters = [];
+      const batch = entries.splice(0, MAX_BATCH_SIZE);
+      const batchWaiters = entries.length === 0 ? waiters.splice(0) : [];
       batchStartedMs = performance.now();
       await storeBatch(batch);
       for (const resolve of batchWaiters) resolve();

@@ -1,7 +1,7 @@
 import type { IPublishPacket, IStream, MqttClient } from 'mqtt';
 
 /** Parsing pauses at this many unacknowledged messages, which leaves the backlog on the broker. */
-export const MAX_PENDING_MESSAGE_COUNT = 2000;
+export const MAX_PENDING_MESSAGE_COUNT = 8000;
 
 const PUBACK_BYTE_LENGTH = 4;
 const PUBACK_FIXED_HEADER = 0x4002;
