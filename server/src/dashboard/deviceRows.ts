@@ -11,6 +11,12 @@ const readingsExpression = sql<ReadingTuple[] | null>`(
   FROM latest_readings WHERE device_id = devices.id
 )`;
 
+/** Whole seconds usually equal the readings' timestamp, which makes the response compress better. */
+const lastSeenExpression = sql<number | null>`floor(date_part('epoch', last_seen_at))`;
+
+const isConfigConfirmedExpression = sql<boolean>`
+  applied_config_version IS NOT DISTINCT FROM config_version`;
+
 const alertSeverityExpression = sql<AlertSeverity | null>`(
   SELECT max(severity) FROM alerts WHERE device_id = devices.id AND resolved_at IS NULL
 )`;
@@ -28,16 +34,9 @@ export function selectDeviceRows(database: Database) {
     .leftJoin('commands as unacked', (join) =>
       join.onRef('unacked.id', '=', 'output.newestCommandId').on('unacked.ackAt', 'is', null),
     )
-    .selectAll('devices')
-    .select([
-      'lastSeenAt',
-      'isOffline',
-      'isOn',
-      'changedAt',
-      'runEndsAt',
-      'latchedAt',
-      'isLatchConfirmed',
-    ])
+    .select(['devices.id', 'devices.siteId', 'zoneId', 'serial', 'devices.name', 'kind', 'fault'])
+    .select(['hasOutput', 'isLifeSupport', 'failSafe', 'heartbeatSec', 'maxRunDurationMin'])
+    .select(['isOffline', 'isOn', 'changedAt', 'runEndsAt', 'latchedAt', 'isLatchConfirmed'])
     .select([
       'run.source as runSource',
       'run.sentAt as runSentAt',
@@ -45,11 +44,13 @@ export function selectDeviceRows(database: Database) {
     ])
     .select(({ fn }) => [
       fn.coalesce('users.displayName', 'routines.name').as('startedByName'),
+      sql<Metric[]>`to_json(metrics)`.as('metrics'),
+      isConfigConfirmedExpression.as('isConfigConfirmed'),
+      lastSeenExpression.as('lastSeenEpochSec'),
       readingsExpression.as('readings'),
       alertSeverityExpression.as('alertSeverity'),
       lockoutAlertIdExpression.as('lockoutAlertId'),
     ])
-    .$narrowType<{ metrics: Metric[] }>()
     .orderBy('devices.sequenceNumber');
 }
 

@@ -21,11 +21,27 @@ export function toDevice(
   now: Date,
 ): Device {
   const reportedState = row.isOn ? 'on' : 'off';
+  const lastSeenAt = row.lastSeenEpochSec === null ? null : new Date(row.lastSeenEpochSec * 1000);
+  // Listed one by one: spreading a row of this width is the slowest step of a large dashboard.
   return {
-    ...row,
+    id: row.id,
+    siteId: row.siteId,
+    zoneId: row.zoneId,
+    serial: row.serial,
+    name: row.name,
+    kind: row.kind,
+    metrics: row.metrics,
+    hasOutput: row.hasOutput,
+    isLifeSupport: row.isLifeSupport,
+    failSafe: row.failSafe,
+    heartbeatSec: row.heartbeatSec,
+    maxRunDurationMin: row.maxRunDurationMin,
+    isConfigConfirmed: row.isConfigConfirmed,
+    fault: row.fault,
+    alertSeverity: row.alertSeverity,
+    lastSeenAt,
     topicPrefix: getTopicPrefix(row.serial),
-    isConfigConfirmed: row.appliedConfigVersion === row.configVersion,
-    status: getDeviceStatus(row),
+    status: getDeviceStatus({ lastSeenAt, isOffline: row.isOffline, fault: row.fault }),
     outputState: row.latchedAt ? 'estopped' : reportedState,
     run: getRun(row),
     emergencyStop: row.latchedAt && { at: row.latchedAt, isConfirmed: row.isLatchConfirmed },
